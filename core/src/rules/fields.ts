@@ -6,7 +6,7 @@ import { MAX_QUANTITY, MIN_ORDER } from './weight';
 
 export interface Problem {
   problem: ProblemCode;
-  params?: Record<string, string | number>;
+  params?: Record<string, string | number | undefined>;
 }
 
 /** Reads what was typed into a field. The app's forms and the server's contract use the same rules. */
@@ -18,7 +18,7 @@ export function filled<Value>(rule: FieldRule<Value>): FieldRule<Value> {
 }
 
 export function decimalRule(min: Hundredths, max: Hundredths, show = shortDecimal): FieldRule<Hundredths> {
-  return filled((typed) => {
+  return filled<Hundredths>((typed) => {
     const value = parseDecimal(typed);
     if (value === null) return { problem: 'not_a_number' };
     if (value < min) return { problem: 'too_small', params: { min: show(min) } };
@@ -58,7 +58,7 @@ export function textRule(maxLength: number, minLength = 1): FieldRule<string> {
 
 /** A code of letters and digits: case, spaces, hyphens and the script of its digits do not matter. */
 export function codeRule(pattern: RegExp, problem: ProblemCode): FieldRule<string> {
-  return filled((typed) => {
+  return filled<string>((typed) => {
     const value = latinDigits(typed).replace(/[\s-]/g, '').toUpperCase();
     return pattern.test(value) ? { value } : { problem };
   });
@@ -79,4 +79,6 @@ export const priceRule = rupeesRule(RUPEE, MAX_PRICE);
 export const amountRule = rupeesRule(1, MAX_AMOUNT);
 export const percentRule = decimalRule(0, HUNDRED_PERCENT);
 export const reasonRule = textRule(500, 3);
-export const dayRule = filled((typed) => (isDay(typed) ? { value: typed } : { problem: 'not_a_date' }));
+export const dayRule = filled<string>((typed) =>
+  isDay(typed) ? { value: typed } : { problem: 'not_a_date' },
+);

@@ -36,7 +36,7 @@ export function panInGstin(gstin: string): string {
 }
 
 /** An Indian mobile number however it is written, or another country's with its `+` code. */
-export const phoneRule: FieldRule<string> = filled((typed) => {
+export const phoneRule = filled<string>((typed) => {
   const digits = latinDigits(typed).replace(/[\s().-]/g, '');
   const indian = /^(?:\+91|0091|91|0)?([6-9]\d{9})$/.exec(digits);
   if (indian) return { value: `+91${indian[1]}` };
