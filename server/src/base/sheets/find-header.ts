@@ -1,0 +1,48 @@
+import { latinDigits } from '@agri/core/rules/decimal';
+import type { Row } from './sheet';
+
+/** The header row is looked for among this many filled rows from the top. */
+export const HEADER_SEARCH_ROWS = 100;
+const LONGEST_NAME = 120;
+
+/** Says which column a heading names, if any. */
+export type ColumnOf<Column extends string> = (heading: string) => Column | undefined;
+
+export interface Header<Column extends string> {
+  row: Row;
+  /** What each of the row's cells names. */
+  columns: (Column | undefined)[];
+  /** How many different columns it names. */
+  known: number;
+}
+
+/**
+ * The words of a heading or a name, without what varies between two people who type it: case, punctuation,
+ * underscores, the nukta, and chandrabindu against anusvara.
+ */
+export function wordsOf(text: string): string[] {
+  const plain = latinDigits(text.slice(0, LONGEST_NAME))
+    .normalize('NFKD')
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .toLowerCase()
+    .replace(/[\u093c\u200c\u200d]/g, '')
+    .replaceAll('\u0901', '\u0902');
+  return plain.match(/[\p{L}\p{M}]+|\d+/gu) ?? [];
+}
+
+export function headerOf<Column extends string>(row: Row, columnOf: ColumnOf<Column>): Header<Column> {
+  const columns = row.cells.map((cell) => (cell ? columnOf(cell) : undefined));
+  return { row, columns, known: new Set(columns.filter(Boolean)).size };
+}
+
+/** The first of the rows that name the most columns. Titles and account details above it name fewer. */
+export function findHeader<Column extends string>(
+  rows: Row[],
+  columnOf: ColumnOf<Column>,
+): Header<Column> | undefined {
+  return rows
+    .slice(0, HEADER_SEARCH_ROWS)
+    .map((row) => headerOf(row, columnOf))
+    .filter((header) => header.known > 0)
+    .sort((a, b) => b.known - a.known)[0];
+}
