@@ -1,0 +1,59 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { OperatorError } from '../operator-error';
+import type { Database } from './connection';
+import { migrations, refuseNewerData } from './migrations';
+
+const MIGRATION_LOCK = 4_729_001;
+
+// Drizzle reads pg's global parsers. Sums of paise stay far below 2^53.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+function createPool(url: string) {
+  const pool = new pg.Pool({
+    connectionString: url,
+    application_name: 'agri-market',
+    options: '-c timezone=UTC',
+    max: 16,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+  });
+  // A lost connection fails its query and is replaced. Left unheard, these events would end the process.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  return pool;
+}
+
+async function migrateOnce(pool: pg.Pool) {
+  const client = await pool.connect().catch((error: unknown) => {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new OperatorError(`Cannot connect to the database in DATABASE_URL: ${message || String(code)}.`);
+  });
+  try {
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    await refuseNewerData(drizzle(client));
+    await migrate(drizzle(client), migrations);
+  } finally {
+    // Ending the connection frees the lock.
+    client.release(true);
+  }
+}
+
+export async function openPostgres(url: string): Promise<Database> {
+  const pool = createPool(url);
+  await migrateOnce(pool);
+
+  const db = drizzle(pool);
+  // Drizzle keeps the connection when BEGIN fails, so each database restart would shrink the pool for good.
+  db.transaction = async (work, options) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client).transaction(work, options);
+    } finally {
+      client.release();
+    }
+  };
+  return { db, maintain: () => Promise.resolve(), close: () => pool.end() };
+}
