@@ -1,0 +1,15 @@
+/** An instant loan is `paying_out` until its money leaves, and `cancelled` if the bank turns that away. */
+export const LOAN_STATUSES = ['paying_out', 'open', 'written_off', 'closed', 'cancelled'] as const;
+export type LoanStatus = (typeof LOAN_STATUSES)[number];
+
+/** Written-off debt stays owed and repayable. */
+export const OWING_STATUSES: LoanStatus[] = ['open', 'written_off'];
+
+export const LINE_STATUSES = ['applied', 'approved', 'declined'] as const;
+export type LineStatus = (typeof LINE_STATUSES)[number];
+
+/** Where a payment came from: the borrower, a refund on the order, or money that the platform owed the borrower. */
+export const PAYMENT_SOURCES = ['repayment', 'refund', 'set_off'] as const;
+export type PaymentSource = (typeof PAYMENT_SOURCES)[number];
+
+export const ENTRY_KINDS = ['lent', ...PAYMENT_SOURCES, 'waiver', 'handed_back'] as const;
