@@ -7,7 +7,7 @@ const LENIENT = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,
-  trim: true,
+  ltrim: true,
 };
 
 function occursMoreThan(text: string, character: string, limit: number): boolean {

@@ -28,11 +28,11 @@ export type Reading = { rows: Row[] } | { unreadable: SheetFault };
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 
 function cleaned(cell: string): string {
-  // Banks write ="000123" so that a spreadsheet keeps the zeros.
+  // Banks write ="000123" so that a spreadsheet keeps the zeros. Quotes also survive padding after them.
   return cell
     .replace(INVISIBLE, '')
     .trim()
-    .replace(/^="(.*)"$/, '$1')
+    .replace(/^=?"([^"]*)"$/, '$1')
     .trim();
 }
 
