@@ -66,7 +66,8 @@ export function addBlock(flow: Flow, block: Block) {
   switch (block.kind) {
     case 'heading':
       flow.makeRoom(HEADING_WITH_FIRST_LINES);
-      return addText(flow, block.text, styles.heading);
+      addText(flow, block.text, styles.heading);
+      return;
     case 'paragraph':
       addText(flow, block.text, block.small ? styles.small : styles.body);
       break;
