@@ -1,9 +1,8 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { OperatorError } from '../operator-error';
 import type { Database } from './connection';
-import { migrations, refuseNewerData } from './migrations';
+import { migrate } from './migrations';
 
 const MIGRATION_LOCK = 4_729_001;
 
@@ -26,24 +25,23 @@ function createPool(url: string) {
   return pool;
 }
 
-async function migrateOnce(pool: pg.Pool) {
+async function migrateOnce(pool: pg.Pool, upTo?: number) {
   const client = await pool.connect().catch((error: unknown) => {
     const { message, code } = error as NodeJS.ErrnoException;
     throw new OperatorError(`Cannot connect to the database in DATABASE_URL: ${message || String(code)}.`);
   });
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await refuseNewerData(drizzle(client));
-    await migrate(drizzle(client), migrations);
+    await migrate(drizzle(client), upTo);
   } finally {
     // Ending the connection frees the lock.
     client.release(true);
   }
 }
 
-export async function openPostgres(url: string): Promise<Database> {
+export async function openPostgres(url: string, upTo?: number): Promise<Database> {
   const pool = createPool(url);
-  await migrateOnce(pool);
+  await migrateOnce(pool, upTo);
 
   const db = drizzle(pool);
   // Drizzle keeps the connection when BEGIN fails, so each database restart would shrink the pool for good.
