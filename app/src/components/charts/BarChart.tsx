@@ -59,7 +59,7 @@ export function BarChart({
         onSelect={onSelect ?? setTapped}
       />
       {tapped !== undefined && (
-        <Text variant="caption" bold>
+        <Text size="caption" bold>
           {columns[tapped]}
         </Text>
       )}

@@ -17,9 +17,9 @@ export function ChartLabel({ text, x, y, anchor = 'center', strong }: Label) {
   return (
     <View style={[styles.label, { left: x - SHIFT[anchor], top: y, alignItems: anchor }]}>
       <Text
-        variant="caption"
+        size="caption"
         bold={strong}
-        tone={strong ? 'text' : 'secondary'}
+        ink={strong ? 'text' : 'secondary'}
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_LABEL_SCALE}
       >

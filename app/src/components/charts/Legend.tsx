@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components/common/Text';
+import { Hint } from '@/components/common/Text';
 import { space } from '@/constants/theme';
 
 interface Props {
@@ -10,15 +10,11 @@ interface Props {
 export function Legend({ caption, keys }: Props) {
   return (
     <View style={styles.legend}>
-      <Text variant="caption" tone="secondary" style={styles.caption}>
-        {caption}
-      </Text>
+      <Hint style={styles.caption}>{caption}</Hint>
       {keys.map(({ name, color }) => (
         <View key={name} style={styles.key}>
           <View style={[styles.swatch, { backgroundColor: color }]} />
-          <Text variant="caption" tone="secondary">
-            {name}
-          </Text>
+          <Hint>{name}</Hint>
         </View>
       ))}
     </View>

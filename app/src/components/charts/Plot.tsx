@@ -63,6 +63,6 @@ export function Plot({ height, layOut, columns, inset = 0, selected, onSelect }:
 const styles = StyleSheet.create({
   drawing: { position: 'absolute', inset: 0, overflow: 'hidden' },
   columns: { flex: 1, flexDirection: 'row' },
-  column: { flex: 1, borderRadius: radius.small },
-  pressed: { backgroundColor: colors.primary, opacity: 0.12 },
+  column: { flex: 1, borderRadius: radius.sm },
+  pressed: { backgroundColor: colors.action, opacity: 0.12 },
 });

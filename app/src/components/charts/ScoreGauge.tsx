@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components/common/Text';
+import { Hint, Text } from '@/components/common/Text';
 import { colors } from '@/constants/theme';
 import { line, type Shape } from './drawing';
 import { MAX_LABEL_SCALE } from './labels';
 import { ShapeCanvas } from './ShapeCanvas';
 
 const SIZES = {
-  small: { radius: 36, ticks: 19, tick: 7, stroke: 3, variant: 'subtitle', scoreTop: 19 },
-  medium: { radius: 64, ticks: 27, tick: 10, stroke: 4, variant: 'display', scoreTop: 32 },
-  large: { radius: 116, ticks: 37, tick: 15, stroke: 5, variant: 'display', scoreTop: 46 },
+  small: { radius: 36, ticks: 19, tick: 7, stroke: 3, type: 'lead', scoreTop: 19 },
+  medium: { radius: 64, ticks: 27, tick: 10, stroke: 4, type: 'display', scoreTop: 32 },
+  large: { radius: 116, ticks: 37, tick: 15, stroke: 5, type: 'display', scoreTop: 46 },
 } as const;
 
 type Size = keyof typeof SIZES;
@@ -23,7 +23,7 @@ function ticksOf(size: Size, share: number): Shape[] {
       x: radius - reach * Math.cos(angle),
       y: radius - reach * Math.sin(angle),
     });
-    const color = index < Math.round(share * ticks) ? colors.chart : colors.disabled;
+    const color = index < Math.round(share * ticks) ? colors.bar : colors.disabled;
     return { path: line([at(outer - tick), at(outer)]), color, stroke };
   });
 }
@@ -41,7 +41,7 @@ interface Props {
 }
 
 export function ScoreGauge({ score, min, max, label, size = 'large', children }: Props) {
-  const { radius, stroke, variant, scoreTop } = SIZES[size];
+  const { radius, stroke, type, scoreTop } = SIZES[size];
   const height = radius + stroke;
   return (
     <View style={[styles.gauge, { width: 2 * radius }]}>
@@ -54,7 +54,7 @@ export function ScoreGauge({ score, min, max, label, size = 'large', children }:
       </View>
       <View style={[styles.reading, { minHeight: height, paddingTop: scoreTop }]}>
         <View accessible role="img" aria-label={label}>
-          <Text variant={variant} bold maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+          <Text size={type} bold maxFontSizeMultiplier={MAX_LABEL_SCALE}>
             {score ?? '–'}
           </Text>
         </View>
@@ -63,9 +63,7 @@ export function ScoreGauge({ score, min, max, label, size = 'large', children }:
       {size !== 'small' && (
         <View style={styles.scale} aria-hidden>
           {[min, max].map((end) => (
-            <Text key={end} variant="caption" tone="secondary">
-              {end}
-            </Text>
+            <Hint key={end}>{end}</Hint>
           ))}
         </View>
       )}

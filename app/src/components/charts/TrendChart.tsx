@@ -46,7 +46,7 @@ export function TrendChart({ points, format, caption, reference, height = 150 }:
         selected={selected}
         onSelect={setTapped}
       />
-      <Text variant="caption" bold>
+      <Text size="caption" bold>
         {columns[selected]}
       </Text>
     </View>

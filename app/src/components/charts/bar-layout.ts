@@ -21,7 +21,7 @@ interface Bars {
 const WIDEST_BAR = 24;
 const LOWEST_BAR = 2;
 
-export const seriesColor = (series: number) => (series === 0 ? colors.chart : colors.brown);
+export const seriesColor = (series: number) => (series === 0 ? colors.bar : colors.brown);
 
 export function layOutBars(
   { bars, format, ceiling, selected, height, labelSize }: Bars,
@@ -64,7 +64,7 @@ export function layOutBars(
     values.forEach((value, series) => {
       if (value === null) return;
       const top = { x: middle + (series - (values.length - 1) / 2) * pitch, y: topOf(value) };
-      const color = strong && series === 0 ? colors.primary : seriesColor(series);
+      const color = strong && series === 0 ? colors.action : seriesColor(series);
       layout.shapes.push({ path: bar(top, barWidth, base), color });
       if (value !== ceiling && figureWidth <= pitch + 2) {
         layout.labels.push({ text: format(value), x: top.x, y: top.y - labelSize.height, strong });

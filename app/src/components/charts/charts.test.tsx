@@ -35,7 +35,7 @@ test('a tap reports the month, and the selected one is darker', () => {
     drawn()
       .slice(1)
       .map(({ color }) => color),
-  ).toEqual([colors.primary, colors.chart]);
+  ).toEqual([colors.action, colors.bar]);
 });
 
 test('figures too wide for their bars are left to a tap', () => {
@@ -85,5 +85,5 @@ test.each([
   [900, 37],
 ])('a score of %s lights %i ticks', (score, lit) => {
   render(<ScoreGauge score={score} min={300} max={900} label="Credit score" />);
-  expect(drawn().filter(({ color }) => color === colors.chart)).toHaveLength(lit);
+  expect(drawn().filter(({ color }) => color === colors.bar)).toHaveLength(lit);
 });

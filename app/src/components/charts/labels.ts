@@ -1,9 +1,9 @@
 import { useWindowDimensions } from 'react-native';
+import { typeScale } from '@/constants/theme';
 
 /** Labels sit among the shapes, so they follow the system's text size only this far. */
 export const MAX_LABEL_SCALE = 1.3;
 
-const LABEL_HEIGHT = 18;
 const LETTER_WIDTH = 6.6;
 
 export interface LabelSize {
@@ -15,7 +15,7 @@ export interface LabelSize {
 export function useLabelSize(): LabelSize {
   const scale = Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
   return {
-    height: LABEL_HEIGHT * scale,
+    height: typeScale.caption.lineHeight * scale,
     widest: (texts) => Math.max(0, ...texts.map((text) => text.length)) * LETTER_WIDTH * scale,
   };
 }

@@ -53,18 +53,18 @@ export function layOutTrend(
 
   return {
     shapes: [
-      { path: band, color: colors.primaryTint },
+      { path: band, color: colors.actionTint },
       ...marks.map((mark) => ({ path: level(yOf(mark), inset, width), color: colors.hairline, stroke: 1 })),
       {
         path: reference === undefined ? '' : dashedLevel(yOf(reference), inset, width),
         color: colors.brown,
         stroke: 1,
       },
-      { path: line(known), color: colors.chart, stroke: 2 },
+      { path: line(known), color: colors.bar, stroke: 2 },
       ...dots.map((point) =>
         point.index === selected
-          ? { path: dot(point, 4.5), color: colors.primary }
-          : { path: dot(point, 2.5), color: colors.chart },
+          ? { path: dot(point, 4.5), color: colors.action }
+          : { path: dot(point, 2.5), color: colors.bar },
       ),
     ].filter(({ path }) => path),
     labels: [

@@ -1,7 +1,7 @@
 import { Image, type ImageStyle } from 'expo-image';
 import { useState } from 'react';
 import { type StyleProp, StyleSheet } from 'react-native';
-import { serverUrl } from '@/api/address';
+import { fileAddress } from '@/api/files';
 import { colors, radius } from '@/constants/theme';
 
 interface Props {
@@ -18,10 +18,10 @@ export function CommodityPicture({ commodityId, photoUrl, size = 56, wide, style
   const [brokenUrl, setBrokenUrl] = useState<string | null>();
   const drawing = `/pictures/${commodityId}${wide ? '' : '-small'}.webp`;
   const path = photoUrl && photoUrl !== brokenUrl ? photoUrl : drawing;
-  const shape = wide ? styles.wide : { width: size, height: size, borderRadius: radius.small };
+  const shape = wide ? styles.wide : { width: size, height: size, borderRadius: radius.sm };
   return (
     <Image
-      source={serverUrl(path)}
+      source={fileAddress(path)}
       recyclingKey={path}
       onError={() => setBrokenUrl(photoUrl)}
       style={[styles.picture, shape, style]}
