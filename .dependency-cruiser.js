@@ -15,6 +15,7 @@ const rule = (name, from, to) => ({ name, severity: 'error', from, to });
 
 export default {
   forbidden: [
+    rule('every-import-resolves', {}, { couldNotResolve: true }),
     rule('no-cycles', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
     ...floors.map((names, floor) =>
       rule(
@@ -56,7 +57,7 @@ export default {
     exclude: '\\.test\\.tsx?$|^(server|app)/src/testing/',
     doNotFollow: 'node_modules',
     tsPreCompilationDeps: true,
-    tsConfig: { fileName: 'app/tsconfig.json' },
+    tsConfig: { fileName: 'tsconfig.json' },
     enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'require', 'default'] },
     skipAnalysisNotInRules: true,
   },

@@ -13,7 +13,7 @@ export interface Visit {
 
 /** A device of its own, holding what the app would have stored there. */
 export async function newDevice(browser: Browser, url: string, visit: Visit, token?: string) {
-  const stored = { language: visit.language ?? 'en', ...(token && { token }) };
+  const stored = { language: visit.language ?? 'en', ...(token && { 'agri.token': token }) };
   const context = await browser.newContext({
     ...(visit.wide ? LAPTOP : PHONE),
     baseURL: url,
