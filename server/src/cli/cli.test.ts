@@ -121,6 +121,10 @@ test('the demo moves whole through a backup, and serve refuses its data', { time
     await expectRefusal(run(['restore', backup, '--data', join(place, 'again')], env), 'already holds data');
   }
 
+  expect(await run(['audit', '--data', restored], env)).toEqual({
+    code: 0,
+    output: 'Stock and books add up.\n',
+  });
   await expectRefusal(run(['serve', '--port', '0', '--data', restored], env), 'This is a demo’s data');
   const moved = await serve(['demo', '--data', restored], env);
   expect(await business(moved)).toEqual(before);

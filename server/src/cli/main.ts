@@ -18,6 +18,8 @@ async function run(request: ReturnType<typeof readArguments>) {
     case 'demo':
     case 'serve':
       return (await import('./run-server')).runServer(config);
+    case 'audit':
+      return (await import('./audit')).audit(config);
     case 'backup':
     case 'restore':
       return (await import('./backups'))[request.command](config, request.folder);
