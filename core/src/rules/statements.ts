@@ -1,5 +1,6 @@
 import type { Day } from './dates';
 import type { Paise } from './money';
+import type { SheetFault } from './sheets';
 
 export interface StatementMonth {
   /** `YYYY-MM`. */
@@ -27,7 +28,7 @@ export interface StatementSummary {
 }
 
 /** Why a spreadsheet that opened is still not understood as a statement. */
-export type StatementFault =
+type StatementFault =
   | 'statement_no_header'
   | 'statement_no_entries'
   | 'statement_bad_date'
@@ -37,3 +38,11 @@ export type StatementFault =
   | 'statement_no_balance'
   | 'statement_unclear_row'
   | 'statement_balances_differ';
+
+export interface Unread {
+  unreadable: StatementFault | SheetFault;
+  row?: number;
+  value?: string;
+}
+
+export type StatementReading = StatementSummary | Unread;

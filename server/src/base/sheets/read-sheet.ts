@@ -1,8 +1,9 @@
+import type { SheetFault } from '@agri/core/rules/sheets';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { fileTypeFromBuffer } from 'file-type';
 import type { ColumnOf } from './find-header';
 import { readDelimited } from './read-delimited';
-import type { Reading, SheetFault } from './sheet';
+import type { Reading } from './sheet';
 
 type Content = { workbook: true } | { text: string } | { unreadable: SheetFault };
 

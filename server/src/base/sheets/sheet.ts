@@ -1,3 +1,5 @@
+import type { SheetFault } from '@agri/core/rules/sheets';
+
 export const MAX_SHEET_ROWS = 50_000;
 export const MAX_SHEET_CELLS = 2_000_000;
 export const MAX_UNPACKED_MB = 40;
@@ -8,19 +10,6 @@ export interface Row {
   /** Trimmed text. A workbook's numbers are plain decimals, and its dates `YYYY-MM-DD`. */
   cells: string[];
 }
-
-/** Why a file gave no rows. Each is also the code of a refusal that says what to do about it. */
-export type SheetFault =
-  | 'sheet_empty'
-  | 'sheet_old_xls'
-  | 'sheet_pdf'
-  | 'sheet_photo'
-  | 'sheet_web_page'
-  | 'sheet_not_text'
-  | 'sheet_damaged'
-  | 'sheet_open_quote'
-  | 'sheet_too_big'
-  | 'sheet_several_tables';
 
 export type Reading = { rows: Row[] } | { unreadable: SheetFault };
 

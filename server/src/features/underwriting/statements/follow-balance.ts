@@ -1,6 +1,7 @@
 import { daysBetween } from '@agri/core/rules/dates';
 import type { Paise } from '@agri/core/rules/money';
-import type { Entry, Unread } from './read-entries';
+import type { Unread } from '@agri/core/rules/statements';
+import type { Entry } from './read-entries';
 
 /** A bank may post an entry a few days after its date. A longer step back means that the dates were misread. */
 const LATE_POSTING_DAYS = 7;

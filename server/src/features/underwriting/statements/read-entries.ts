@@ -1,6 +1,6 @@
 import type { Day } from '@agri/core/rules/dates';
 import type { Paise } from '@agri/core/rules/money';
-import type { StatementFault } from '@agri/core/rules/statements';
+import type { Unread } from '@agri/core/rules/statements';
 import { findHeader, type Header } from '../../../base/sheets/find-header';
 import { excerpt, type Row } from '../../../base/sheets/sheet';
 import { dayIn, moneyIn, sideIn } from './read-cells';
@@ -15,12 +15,6 @@ export interface Entry {
   balance: Paise | null;
   /** Reading it took an assumption, which only the running balance can confirm. */
   assumed: boolean;
-}
-
-export interface Unread {
-  unreadable: StatementFault;
-  row?: number;
-  value?: string;
 }
 
 type Layout = Partial<Record<StatementColumn, number>> & { date: number; width: number; sides: number[] };

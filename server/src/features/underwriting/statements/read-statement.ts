@@ -1,16 +1,12 @@
 import { daysBetween, monthOf } from '@agri/core/rules/dates';
 import { sum } from '@agri/core/rules/decimal';
 import { MAX_AMOUNT, type Paise } from '@agri/core/rules/money';
-import type { StatementMonth, StatementSummary } from '@agri/core/rules/statements';
+import type { StatementMonth, StatementReading, StatementSummary } from '@agri/core/rules/statements';
 import { readSheet } from '../../../base/sheets/read-sheet';
-import type { SheetFault } from '../../../base/sheets/sheet';
 import { countReturns } from './count-returns';
 import { followBalance, type Trail } from './follow-balance';
-import { type Entry, readEntries, type Unread } from './read-entries';
+import { type Entry, readEntries } from './read-entries';
 import { statementColumnOf } from './statement-columns';
-
-export type StatementReading =
-  StatementSummary | (Omit<Unread, 'unreadable'> & { unreadable: Unread['unreadable'] | SheetFault });
 
 function monthsOf(entries: Entry[]): StatementMonth[] {
   const months = new Map<string, StatementMonth>();
