@@ -1,0 +1,4 @@
+export { DeskDetail, DeskPage } from './DeskPage';
+export { QueueCard } from './QueueCard';
+export { QueueDesk } from './QueueDesk';
+export { useDesk } from './useDesk';

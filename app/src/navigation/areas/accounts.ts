@@ -1,0 +1,14 @@
+import { lazy } from 'react';
+import type { Screens } from '../routes';
+
+declare module '../routes' {
+  interface Routes {
+    BusinessSetup: undefined;
+    Inbox: undefined;
+  }
+}
+
+export const accountScreens = {
+  BusinessSetup: { path: 'setup', component: lazy(() => import('@/screens/auth/BusinessSetupScreen')) },
+  Inbox: { path: 'inbox', component: lazy(() => import('@/screens/profile/InboxScreen')) },
+} satisfies Screens;

@@ -1,0 +1,19 @@
+import { lazy } from 'react';
+import LotScreen from '@/screens/buyer/LotScreen';
+import type { Screens } from '../routes';
+
+declare module '../routes' {
+  interface Routes {
+    Lot: { id: string };
+    LotForm: { id?: string; copyOf?: string } | undefined;
+  }
+}
+
+export const lotScreens = {
+  Lot: { path: 'lots/:id', component: LotScreen },
+  LotForm: {
+    path: 'lot-form',
+    component: lazy(() => import('@/screens/supplier/LotFormScreen')),
+    sheet: true,
+  },
+} satisfies Screens;

@@ -1,0 +1,5 @@
+import { Page } from '@/components/common';
+
+export default function RequirementScreen() {
+  return <Page title="">{null}</Page>;
+}

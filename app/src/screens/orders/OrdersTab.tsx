@@ -1,0 +1,5 @@
+import { Body } from '@/components/common';
+
+export default function OrdersTab() {
+  return <Body>{null}</Body>;
+}
