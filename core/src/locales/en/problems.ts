@@ -29,6 +29,7 @@ export const problems = {
   bad_utr: 'A UTR has 12 to 22 letters and digits. It is on the bank’s receipt.',
   unknown_file: 'Upload this file again.',
   wrong_file_kind: 'Use a photo or a PDF here.',
+  photo_needed: 'Use a photo here.',
 };
 
 export type ProblemCode = keyof typeof problems;

@@ -28,4 +28,5 @@ export const problems = {
   bad_utr: 'UTR में 12 से 22 अक्षर और अंक होते हैं। यह बैंक की रसीद पर मिलेगा।',
   unknown_file: 'यह फ़ाइल फिर से अपलोड करें।',
   wrong_file_kind: 'यहाँ फ़ोटो या PDF लगाएँ।',
+  photo_needed: 'यहाँ फ़ोटो लगाएँ।',
 };
