@@ -17,9 +17,11 @@ export function queryKeyOf(call: Call, request: unknown = {}, shape: 'answer' | 
   return [call, request, shape] as const;
 }
 
+const UNCHANGING: unknown[] = ['GET /commodities', 'GET /health'] satisfies Call[];
+
 /** Refetches what is on screen, and everything else when it is next shown. */
 export function refreshAnswers(): Promise<void> {
-  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'GET /commodities' });
+  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => !UNCHANGING.includes(queryKey[0]) });
 }
 
 /** How far the server's clock is ahead of the phone's, from the latest answer that told the time. */

@@ -67,9 +67,14 @@ export function promptIfUnverified(refusal: Refusal): void {
 export async function callServer<C extends Call>(
   call: C,
   request?: Request<C>,
-  { key, signal }: { key?: string } & Pick<AxiosRequestConfig, 'signal'> = {},
+  { key, signal, timeout }: { key?: string } & Pick<AxiosRequestConfig, 'signal' | 'timeout'> = {},
 ): Promise<Answer<C>> {
   const config = configFor(call, request as RequestParts, key);
-  const { status, data } = await http<string>({ ...config, signal, responseType: 'text' }).catch(noAnswer);
+  const { status, data } = await http<string>({
+    ...config,
+    signal,
+    timeout: timeout ?? config.timeout,
+    responseType: 'text',
+  }).catch(noAnswer);
   return readAnswer<C>(status, data, config.headers);
 }

@@ -13,6 +13,8 @@ interface WriteOptions {
   durable?: boolean;
   /** False for a call that changes nothing on screen. */
   refresh?: boolean;
+  /** Milliseconds to wait, for a call that is slow by nature. */
+  timeout?: number;
 }
 
 function newKey(): string {
@@ -38,14 +40,17 @@ function useWriteKeys(durable: boolean) {
   };
 }
 
-export function useWrite<C extends Call>(call: C, { durable = false, refresh = true }: WriteOptions = {}) {
+export function useWrite<C extends Call>(
+  call: C,
+  { durable = false, refresh = true, timeout }: WriteOptions = {},
+) {
   const keys = useWriteKeys(durable);
   const [refreshing, setRefreshing] = useState(false);
   const mutation = useMutation({
     mutationFn: async (request: Request<C>) => {
       const input = JSON.stringify([call, request]);
       try {
-        const answer = await callServer(call, request, { key: await keys.keyFor(input) });
+        const answer = await callServer(call, request, { key: await keys.keyFor(input), timeout });
         await keys.answered(input);
         return answer;
       } catch (error) {

@@ -10,6 +10,7 @@ import { signOut } from '@/api/sign-in';
 import { Button } from '@/components/common';
 import { Announcer } from '@/components/common/Announcer';
 import { Awaiting } from '@/components/common/States';
+import { DemoBand } from '@/components/demo/DemoBand';
 import { navigationTheme } from '@/constants/library-themes';
 import { SessionProvider } from '@/context/session';
 import { useStore } from '@/context/store';
@@ -46,14 +47,16 @@ function Navigator({ base, children }: { base: keyof StackParams; children: Reac
       theme={navigationTheme}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      {/* A user who gains a business starts again from Home. */}
-      <Screens.Navigator
-        initialRouteName={base}
-        screenOptions={{ headerShown: false }}
-        screenLayout={(screen) => <ScreenBoundary>{screen.children}</ScreenBoundary>}
-      >
-        <Screens.Group navigationKey={base}>{children}</Screens.Group>
-      </Screens.Navigator>
+      <DemoBand>
+        <Screens.Navigator
+          initialRouteName={base}
+          screenOptions={{ headerShown: false }}
+          screenLayout={(screen) => <ScreenBoundary>{screen.children}</ScreenBoundary>}
+        >
+          {/* A user who gains a business leaves Business Setup behind. */}
+          <Screens.Group navigationKey={base}>{children}</Screens.Group>
+        </Screens.Navigator>
+      </DemoBand>
       <Announcer />
     </NavigationContainer>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '@/constants/theme';
 import { useWide } from '@/hooks/useWide';
 import { IconButton } from './Button';
@@ -76,7 +76,7 @@ export function Overlay({ title, onClose, children }: Pick<SheetProps, 'title' |
       aria-label={title}
       onRequestClose={onClose}
     >
-      {children}
+      <SafeAreaProvider>{children}</SafeAreaProvider>
     </Modal>
   );
 }

@@ -1,1 +1,16 @@
-export const auth = {};
+export const auth = {
+  tagline: 'Verified crops in bulk, paid on time',
+  phoneTitle: 'Sign in or join',
+  phoneHint: 'We will send a 6-digit code by SMS.',
+  phone: 'Mobile number',
+  abroad: 'Outside India, start with + and the country code.',
+  sendCode: 'Send code',
+  codeTitle: 'Enter your code',
+  sentTo: 'We sent 6 digits by SMS to',
+  code: '6-digit code',
+  verify: 'Verify and continue',
+  resendIn: 'Send again in {{time}}',
+  resend: 'Send the code again',
+  resent: 'We sent a new code.',
+  keepSecret: 'Never share this code with anyone.',
+};
