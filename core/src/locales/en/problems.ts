@@ -27,6 +27,7 @@ export const problems = {
   bad_pin: 'A PIN code has 6 digits.',
   bad_vehicle: 'Enter the number as on the plate, such as MH 12 AB 1234.',
   bad_utr: 'A UTR has 12 to 22 letters and digits. It is on the bank’s receipt.',
+  not_above_limit: 'Enter more than the present limit of {{limit, rupees}}.',
   unknown_file: 'Upload this file again.',
   wrong_file_kind: 'Use a photo or a PDF here.',
   photo_needed: 'Use a photo here.',

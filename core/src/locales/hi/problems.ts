@@ -26,6 +26,7 @@ export const problems = {
   bad_pin: 'पिन कोड 6 अंकों का होता है।',
   bad_vehicle: 'नंबर प्लेट जैसा लिखें, जैसे MH 12 AB 1234।',
   bad_utr: 'UTR में 12 से 22 अक्षर और अंक होते हैं। यह बैंक की रसीद पर मिलेगा।',
+  not_above_limit: 'अभी की लिमिट {{limit, rupees}} से ज़्यादा लिखें।',
   unknown_file: 'यह फ़ाइल फिर से अपलोड करें।',
   wrong_file_kind: 'यहाँ फ़ोटो या PDF लगाएँ।',
   photo_needed: 'यहाँ फ़ोटो लगाएँ।',
