@@ -33,7 +33,7 @@ export const test = base.extend<Fixtures>({
     async ({}, use, info) => {
       const server = await DemoServer.launch(process.env.E2E_DEMO_DATA);
       await use(server);
-      if (info.status !== info.expectedStatus) await info.attach('server log', { body: server.log });
+      if (info.status !== info.expectedStatus) console.log(server.log);
       await server.discard();
     },
     { timeout: 120_000 },

@@ -1,13 +1,14 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
 import type { Config } from './base/config';
-import { openDatabase } from './base/database/database';
+import { appliedMigrations, knownMigrations } from './base/database/migrations';
 import { OperatorError } from './base/operator-error';
+import { withStoredData } from './base/stored-data';
 import { findDiscrepancies } from './find-discrepancies';
 
-export async function audit({ data, databaseUrl }: Config): Promise<string[]> {
-  const folder = join(data, 'database');
-  if (!databaseUrl && !existsSync(folder)) throw new OperatorError(`There is no data in ${data}.`);
-  const database = await openDatabase(databaseUrl ? { url: databaseUrl } : { folder });
-  return findDiscrepancies(database.db, new Date()).finally(() => database.close());
+export function audit(config: Config): Promise<string[]> {
+  return withStoredData(config, async (db) => {
+    if ((await appliedMigrations(db)).length < knownMigrations().length) {
+      throw new OperatorError('This data is from an older version. Start the server once to upgrade it.');
+    }
+    return findDiscrepancies(db, new Date());
+  });
 }

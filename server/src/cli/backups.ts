@@ -2,7 +2,7 @@ import { resolve } from 'node:path';
 import { restoreBackup } from '../base/backup/restore-backup';
 import { writeBackup } from '../base/backup/write-backup';
 import type { Config } from '../base/config';
-import { databaseOf, withStoredData } from './stored-data';
+import { databaseOf, withStoredData } from '../base/stored-data';
 
 export async function backup(config: Config, folder: string) {
   await withStoredData(config, (db) => writeBackup(db, config.data, resolve(folder)));

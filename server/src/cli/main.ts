@@ -1,9 +1,17 @@
 #!/usr/bin/env node
 import { version } from '../../../package.json';
 import { readConfig } from '../base/config';
+import { OperatorError } from '../base/operator-error';
 import { readArguments } from './arguments';
 import { explain } from './explain';
 import { USAGE } from './usage';
+
+function report(discrepancies: string[]) {
+  if (discrepancies.length > 0) {
+    throw new OperatorError([...discrepancies, `Discrepancies found: ${discrepancies.length}.`].join('\n'));
+  }
+  console.log('Stock and books add up.');
+}
 
 async function run(request: ReturnType<typeof readArguments>) {
   if (request.command === 'help' || request.command === 'version') {
@@ -19,7 +27,7 @@ async function run(request: ReturnType<typeof readArguments>) {
     case 'serve':
       return (await import('./run-server')).runServer(config);
     case 'audit':
-      return (await import('./audit')).audit(config);
+      return report(await (await import('../audit')).audit(config));
     case 'backup':
     case 'restore':
       return (await import('./backups'))[request.command](config, request.folder);

@@ -1,11 +1,11 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { SECRETS } from '../base/backup/stored-files';
-import { IN_MEMORY, type Config } from '../base/config';
-import { openDatabase, type Db } from '../base/database/database';
-import { FolderInUse } from '../base/database/folder-lock';
-import { appliedMigrations } from '../base/database/migrations';
-import { OperatorError } from '../base/operator-error';
+import { SECRETS } from './backup/stored-files';
+import { IN_MEMORY, type Config } from './config';
+import { openDatabase, type Db } from './database/database';
+import { FolderInUse } from './database/folder-lock';
+import { appliedMigrations } from './database/migrations';
+import { OperatorError } from './operator-error';
 
 export function databaseOf({ data, databaseUrl }: Config) {
   if (data === IN_MEMORY) throw new OperatorError('Name a data folder with --data.');
