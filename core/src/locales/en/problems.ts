@@ -26,11 +26,27 @@ export const problems = {
   bad_code: 'Enter the 6 digits from the SMS.',
   bad_pin: 'A PIN code has 6 digits.',
   bad_vehicle: 'Enter the number as on the plate, such as MH 12 AB 1234.',
+  far_above_booked:
+    'This lorry was booked for {{booked, number}} quintals. Enter the net weight, in quintals.',
+  above_unassigned: 'Only {{left, number}} quintals still need a lorry.',
   bad_utr: 'A UTR has 12 to 22 letters and digits. It is on the bank’s receipt.',
   not_above_limit: 'Enter more than the present limit of {{limit, rupees}}.',
   unknown_file: 'Upload this file again.',
   wrong_file_kind: 'Use a photo or a PDF here.',
   photo_needed: 'Use a photo here.',
+  choose_one: 'Choose at least one.',
+  bad_tax_id: 'A tax ID has 4 to 30 letters and digits.',
+  gstin_taken: 'Another business has this GSTIN. If it is yours, contact support.',
+  buyer_needs_gstin: 'A buyer needs a GSTIN. Without one, choose only Supplier.',
+  overseas_buys_only: 'A business outside India can only buy.',
+  overseas_phone_needed: 'A buyer outside India signs in with its own country’s phone number.',
+  country_fixed: 'The country cannot be changed once a business is verified.',
+  bank_needs_code: 'Change the account under Bank details, with a code sent by SMS.',
+  same_account: 'This is already your account.',
+  accounts_differ: 'The two account numbers are not the same.',
+  phone_taken: 'This number already belongs to another account.',
+  wrong_sms_code: 'That code is not right. Check the SMS and try again.',
+  spent_sms_code: 'That code can no longer be used. Ask for a new one.',
 };
 
 export type ProblemCode = keyof typeof problems;

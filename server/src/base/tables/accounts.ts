@@ -1,8 +1,16 @@
 import { SCOPES } from '@agri/core/contract/endpoint';
 import type { Language } from '@agri/core/locales/languages';
-import { BUSINESS_STATUSES, BUSINESS_TYPES, INDIA, ROLES } from '@agri/core/rules/businesses';
+import {
+  BANK_CHANGE_STATUSES,
+  BUSINESS_STATUSES,
+  BUSINESS_TYPES,
+  INDIA,
+  ROLES,
+} from '@agri/core/rules/businesses';
+import { SMS_TOPICS } from '@agri/core/rules/notifications';
 import { STATE_CODES } from '@agri/core/rules/places';
-import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { id, moment, shortNumber } from './columns';
 
 export const businesses = pgTable(
@@ -15,7 +23,7 @@ export const businesses = pgTable(
     roles: text({ enum: ROLES }).array().notNull(),
     commodity_ids: text().array().notNull(),
     /** Null for a supplier that is not registered for GST, and for an overseas buyer. */
-    gstin: text().unique(),
+    gstin: text(),
     /** An overseas buyer has a `tax_id` in place of a PAN, and no state, PIN or bank account. */
     pan: text(),
     country: text().notNull().default(INDIA),
@@ -26,6 +34,8 @@ export const businesses = pgTable(
     pin: text(),
     status: text({ enum: BUSINESS_STATUSES }).notNull(),
     rejection_reason: text(),
+    /** The uploads that staff check the details against. */
+    paper_paths: text().array().notNull().default([]),
     bank_ifsc: text(),
     bank_account_last4: text(),
     bank_account_sealed: text(),
@@ -43,9 +53,44 @@ export const businesses = pgTable(
     deleted_at: moment(),
     created_at: moment().notNull(),
   },
-  (table) => [index().on(table.status, table.submitted_at), index().on(table.pan)],
+  (table) => [
+    index().on(table.status, table.submitted_at, table.number),
+    index().on(table.pan),
+    index().on(table.bank_account_digest),
+    // A claim that staff turned down must not keep the real holder out.
+    uniqueIndex('businesses_gstin_unique')
+      .on(table.gstin)
+      .where(sql`status <> 'rejected' or verified_at is not null`),
+  ],
 );
 export type Business = typeof businesses.$inferSelect;
+
+export const bankChanges = pgTable(
+  'bank_changes',
+  {
+    id: id(),
+    number: shortNumber(1),
+    business_id: uuid()
+      .notNull()
+      .references(() => businesses.id),
+    bank_ifsc: text().notNull(),
+    bank_account_last4: text().notNull(),
+    bank_account_sealed: text().notNull(),
+    bank_account_digest: text().notNull(),
+    /** A cancelled cheque or a page of the passbook. */
+    paper_paths: text().array().notNull(),
+    status: text({ enum: BANK_CHANGE_STATUSES }).notNull(),
+    rejection_reason: text(),
+    created_at: moment().notNull(),
+  },
+  (table) => [
+    index().on(table.business_id, table.number),
+    uniqueIndex('bank_changes_one_pending')
+      .on(table.business_id)
+      .where(sql`status = 'pending'`),
+  ],
+);
+export type BankChange = typeof bankChanges.$inferSelect;
 
 export const users = pgTable('users', {
   id: id(),
@@ -56,6 +101,8 @@ export const users = pgTable('users', {
     .references(() => businesses.id),
   staff: boolean().notNull().default(false),
   scopes: text({ enum: SCOPES }).array().notNull().default([]),
+  /** What this user wants no SMS about. */
+  muted_topics: text({ enum: SMS_TOPICS }).array().notNull().default([]),
   created_at: moment().notNull(),
 });
 export type User = typeof users.$inferSelect;

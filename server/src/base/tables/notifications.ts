@@ -1,4 +1,5 @@
 import { ROLES } from '@agri/core/rules/businesses';
+import { NOTICE_TARGETS } from '@agri/core/rules/notifications';
 import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { businesses } from './accounts';
@@ -15,20 +16,7 @@ export const notifications = pgTable(
     /** A key of the language files' `notices`, which are filled in from `params` when read. */
     kind: text().notNull(),
     params: jsonb().$type<Record<string, string | number>>().notNull(),
-    opens: text({
-      enum: [
-        'order',
-        'lot',
-        'requirement',
-        'receivable',
-        'loan',
-        'finance',
-        'score',
-        'business',
-        'support',
-        'documents',
-      ],
-    }).notNull(),
+    opens: text({ enum: NOTICE_TARGETS }).notNull(),
     subject_id: uuid(),
     role: text({ enum: ROLES }),
     /** Set while an SMS is still to be sent. */
