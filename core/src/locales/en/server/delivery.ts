@@ -1,1 +1,72 @@
-export const delivery = { refusals: {}, notices: {} };
+export const delivery = {
+  refusals: {
+    not_awaiting_lorries: 'Lorries can be assigned only to a paid order that is still to be delivered.',
+    too_many_lorries: 'An order can have at most {{max}} lorries.',
+    lorry_moved_on__assigned: 'This lorry has not been dispatched yet.',
+    lorry_moved_on__dispatched: 'This lorry has already left.',
+    lorry_moved_on__delivered: 'This lorry has already been delivered.',
+    lorry_moved_on__called_off: 'This lorry is no longer part of the order.',
+    not_yours_to_record__dispatch: 'Only the supplier or our staff can mark a lorry as dispatched.',
+    not_yours_to_record__deliver: 'Only the buyer or our staff can mark a lorry as delivered.',
+    not_under_way: 'Only a paid order that is still to be delivered can be closed short.',
+    not_overdue_yet: 'It can be closed short from {{from, day}}, two days after the promised date.',
+    nothing_arrived: 'No lorry has arrived. Report the order as never arrived to refund it.',
+    partly_arrived: 'Part of this order has arrived. Close it short to refund the rest.',
+    weights_not_held: 'The weights of this order are not waiting for a review.',
+    weights_first: 'Fix this order’s weights on the Logistics desk first.',
+    quality_not_open: 'Quality can be accepted or disputed only once, after the last lorry is delivered.',
+    buyer_checks_quality: 'Only the buyer can accept or dispute the quality.',
+    quality_window_closed:
+      'The time to dispute ended on {{until, moment}}, so the quality counts as accepted.',
+    not_awaited: 'Only a paid order that is still to be delivered can be reported as never arrived.',
+    no_open_dispute: 'This order has no open dispute.',
+    already_replied: 'You have already replied to this dispute.',
+    only_full_refund: 'An order that never arrived can only be refunded in full.',
+  },
+  notices: {
+    lorry_to_load:
+      'Lorry {{vehicle}} comes on {{on, day}} to load {{qty, number}} quintals for order {{order}}.',
+    lorry_assigned:
+      'Lorry {{vehicle}} will bring {{qty, number}} quintals of order {{order}} by {{eta, moment}}.',
+    lorry_rebooked: 'The lorry for order {{order}} has changed: {{vehicle}}, due {{eta, moment}}.',
+    lorry_called_off: 'Lorry {{vehicle}} will not carry order {{order}}. We are booking another.',
+    lorry_left:
+      'Lorry {{vehicle}} has left with {{qty, number}} quintals of order {{order}}, due {{eta, moment}}.',
+    lorry_late: 'Lorry {{vehicle}} for order {{order}} is running late. We will give you a new time.',
+    lorry_arrived: 'Lorry {{vehicle}} of order {{order}} has arrived and weighed {{qty, number}} quintals.',
+    check_quality: 'Order {{order}} is delivered. Accept or dispute its quality by {{until, moment}}.',
+    order_delivered: 'Order {{order}} is delivered. You are paid for {{qty, number}} quintals.',
+    closed_short: 'Order {{order}} was closed short, with {{qty, number}} quintals not delivered.',
+    weights_held:
+      'Order {{order}} lost {{loss, percent}} of its weight on the way. We will check the slips before money moves.',
+    weights_fixed:
+      'We checked the slips of order {{order}}: {{loaded, number}} quintals loaded and {{received, number}} received.',
+    buyer_credited: '{{amount, rupees}} is coming back to you for order {{order}}.',
+    draw_credited: '{{amount, rupees}} from order {{order}} goes towards your working capital.',
+    quality_accepted: 'The quality of order {{order}} is accepted. Your payment is due on {{due, day}}.',
+    accepted_by_silence: 'Order {{order}} was not disputed in time, so its quality counts as accepted.',
+    dispute_opened:
+      'The buyer has disputed the quality of order {{order}}. Its payment is on hold. Send us your side.',
+    order_never_arrived: 'Order {{order}} has not arrived and will not be delivered. We are settling it.',
+    dispute_refused: 'The dispute on order {{order}} was not upheld. The order stands as delivered.',
+    dispute_allowance: 'The dispute on order {{order}} is settled with an allowance on the price.',
+    dispute_part_rejected: 'The dispute on order {{order}} is settled, with part of the goods rejected.',
+    dispute_fully_rejected: 'Order {{order}} is closed, and the buyer is refunded in full.',
+  },
+  events: {
+    lorry_assigned: 'Assigned lorry {{vehicle}} for {{qty, number}} quintals',
+    lorry_rebooked: 'Rebooked lorry {{vehicle}}, due {{eta, moment}}',
+    lorry_called_off: 'Called off lorry {{vehicle}}',
+    lorry_left: 'Dispatched lorry {{vehicle}} with {{qty, number}} quintals',
+    lorry_arrived: 'Received lorry {{vehicle}} with {{qty, number}} quintals',
+    closed_short: 'Closed the order short',
+    lorry_reweighed:
+      'Changed lorry {{vehicle}} from {{was_loaded, number}} loaded and {{was_received, number}} received to {{loaded, number}} and {{received, number}}',
+    weights_fixed: 'Checked the slips and settled the weights',
+    dispute_replied: 'Replied to the dispute',
+    dispute_refused: 'Refused the dispute',
+    dispute_allowance: 'Granted an allowance, refunding {{amount, rupees}}',
+    dispute_part_rejected: 'Rejected part of the goods, refunding {{amount, rupees}}',
+    dispute_fully_rejected: 'Closed the order, refunding {{amount, rupees}}',
+  },
+};
