@@ -1,3 +1,4 @@
 import type { Feature } from '../../base/feature';
+import { routes } from './routes';
 
-export const lots: Feature = {};
+export const lots: Feature = { routes };
