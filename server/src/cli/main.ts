@@ -27,7 +27,7 @@ async function run(request: ReturnType<typeof readArguments>) {
     case 'serve':
       return (await import('./run-server')).runServer(config);
     case 'audit':
-      return report(await (await import('../audit')).audit(config));
+      return (await import('../audit')).audit(config).then(report);
     case 'backup':
     case 'restore':
       return (await import('./backups'))[request.command](config, request.folder);
