@@ -37,6 +37,7 @@ CREATE TABLE "businesses" (
 	"bank_account_digest" text,
 	"bank_change_requested_at" timestamp (3) with time zone,
 	"bank_changed_at" timestamp (3) with time zone,
+	"suspended_from" text,
 	"payouts_held_at" timestamp (3) with time zone,
 	"borrowing_paused_until" timestamp (3) with time zone,
 	"submitted_at" timestamp (3) with time zone NOT NULL,
@@ -635,10 +636,13 @@ CREATE UNIQUE INDEX "bank_changes_one_pending" ON "bank_changes" USING btree ("b
 CREATE INDEX "businesses_status_submitted_at_number_index" ON "businesses" USING btree ("status","submitted_at","number");--> statement-breakpoint
 CREATE INDEX "businesses_pan_index" ON "businesses" USING btree ("pan");--> statement-breakpoint
 CREATE INDEX "businesses_bank_account_digest_index" ON "businesses" USING btree ("bank_account_digest");--> statement-breakpoint
+CREATE INDEX "businesses_name_words" ON "businesses" USING gin (to_tsvector('simple', translate(legal_name, './-@', '    ')));--> statement-breakpoint
+CREATE INDEX "businesses_payouts_held" ON "businesses" USING btree ("payouts_held_at","number") WHERE payouts_held_at is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "businesses_gstin_unique" ON "businesses" USING btree ("gstin") WHERE status <> 'rejected' or verified_at is not null;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sms_codes_phone_digest_index" ON "sms_codes" USING btree ("phone_digest");--> statement-breakpoint
 CREATE INDEX "sms_codes_address_digest_index" ON "sms_codes" USING btree ("address_digest");--> statement-breakpoint
+CREATE INDEX "users_staff" ON "users" USING btree ("created_at") WHERE staff;--> statement-breakpoint
 CREATE INDEX "loan_events_loan_id_number_index" ON "loan_events" USING btree ("loan_id","number");--> statement-breakpoint
 CREATE INDEX "loans_business_id_number_index" ON "loans" USING btree ("business_id","number");--> statement-breakpoint
 CREATE INDEX "loans_to_book" ON "loans" USING btree ("booked_on") WHERE status in ('open', 'written_off');--> statement-breakpoint
