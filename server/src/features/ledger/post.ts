@@ -7,7 +7,7 @@ import { type LedgerAccount, ledgerLines } from '../../base/tables/ledger';
 
 type Side = Partial<Record<LedgerAccount, Paise>>;
 
-interface Entry {
+export interface Entry {
   /** A code for what happened, such as `order_payment`. */
   cause: string;
   /** The order, receivable or loan. */
@@ -18,22 +18,21 @@ interface Entry {
   credit: Side;
 }
 
-/** Writes one balanced entry in its cause's transaction. A negative amount reverses, and a zero is left out. */
-export async function post(
-  ctx: Context,
-  { debit, credit, value_date = ctx.today, ...entry }: Entry,
-): Promise<void> {
-  const linesOf = (side: Side, sign: number) =>
+function linesOf(ctx: Context, { debit, credit, value_date = ctx.today, ...entry }: Entry) {
+  const signed = (side: Side, sign: number) =>
     (Object.entries(side) as [LedgerAccount, Paise][]).map(([account, amount]) => ({
       account,
       amount: sign * amount,
     }));
-  const lines = [...linesOf(debit, 1), ...linesOf(credit, -1)].filter(({ amount }) => amount !== 0);
+  const lines = [...signed(debit, 1), ...signed(credit, -1)].filter(({ amount }) => amount !== 0);
   if (sum(lines.map(({ amount }) => amount)) !== 0)
     throw new Error(`The ledger entry for ${entry.cause} does not balance`);
-  if (!lines.length) return;
   const entry_id = randomUUID();
-  await ctx.db
-    .insert(ledgerLines)
-    .values(lines.map((line) => ({ ...entry, ...line, entry_id, value_date, created_at: ctx.now })));
+  return lines.map((line) => ({ ...entry, ...line, entry_id, value_date, created_at: ctx.now }));
+}
+
+/** Writes balanced entries in their cause's transaction. A negative amount reverses, and a zero is left out. */
+export async function post(ctx: Context, ...entries: Entry[]): Promise<void> {
+  const lines = entries.flatMap((entry) => linesOf(ctx, entry));
+  if (lines.length) await ctx.db.insert(ledgerLines).values(lines);
 }
