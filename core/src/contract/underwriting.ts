@@ -7,13 +7,13 @@ import {
 } from '../rules/applications';
 import { BUSINESS_STATUSES } from '../rules/businesses';
 import { rupeesRule } from '../rules/fields';
-import { LOAN_STATUSES } from '../rules/loans/states';
 import { MAX_AMOUNT } from '../rules/money';
 import { CEILINGS, FEWEST_MONTHS, loanAmountRule, MOST_MONTHS } from '../rules/score/offer';
 import * as ask from './ask';
 import { advice, band, creditScore, scoreWithHistory } from './credit-score';
 import type { Endpoints, Received } from './endpoint';
 import { keyFacts } from './key-facts';
+import { loan } from './loans';
 import * as tell from './tell';
 
 const figure = tell.decimal.nullable().default(null);
@@ -216,7 +216,7 @@ export const underwritingEndpoints = {
         .optional()
         .describe('The `total_cost` that the key facts showed'),
     }),
-    response: z.object({ id: tell.id, number: z.int(), status: z.enum(LOAN_STATUSES) }),
+    response: loan,
   },
   'POST /loan-reviews': {
     summary: 'Ask staff to review a loan in band D',

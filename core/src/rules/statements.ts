@@ -28,7 +28,7 @@ export interface StatementSummary {
 }
 
 /** Why a spreadsheet that opened is still not understood as a statement. */
-type StatementFault =
+export type StatementFault =
   | 'statement_no_header'
   | 'statement_no_entries'
   | 'statement_bad_date'

@@ -40,7 +40,8 @@ export interface Borrower {
   inputs: ScoreInputs;
   /** The largest instant loan that was repaid after running for 90 days or more. */
   largest_repaid: Paise;
-  has_open_loan: boolean;
+  /** A change of bank account awaits approval. */
+  account_changing: boolean;
   /** The day from which a changed bank account has stood long enough, while that day lies ahead. */
   account_settles_on: Day | null;
 }
@@ -52,7 +53,7 @@ export type OfferShortfall = Shortfall<
   | 'few_months'
   | 'few_partners'
   | 'low_trade'
-  | 'open_loan'
+  | 'account_changing'
   | 'new_account'
   | 'band_closed'
 >;
@@ -61,12 +62,11 @@ export function loanAmountRule(most: Paise): FieldRule<Paise> {
   return rupeesRule(SMALLEST_LOAN, most);
 }
 
-function shortfallsOf({ inputs, has_open_loan, account_settles_on }: Borrower): OfferShortfall[] {
+function shortfallsOf({ inputs, account_changing, account_settles_on }: Borrower): OfferShortfall[] {
   const { months_verified, partners, counted_trade } = inputs;
   const score = scoreOf(inputs);
   const leastTrade = SMALLEST_LOAN * TRADE_PER_RUPEE_LENT;
   const checks: [failed: boolean, OfferShortfall][] = [
-    [has_open_loan, { code: 'open_loan' }],
     [score?.band === 'E', { code: 'low_score', figures: { score: score?.score ?? 0, needed: BAND_FROM.D } }],
     [
       months_verified < MONTHS_VERIFIED,
@@ -80,6 +80,7 @@ function shortfallsOf({ inputs, has_open_loan, account_settles_on }: Borrower): 
       counted_trade < leastTrade,
       { code: 'low_trade', figures: { trade: counted_trade, needed: leastTrade } },
     ],
+    [account_changing, { code: 'account_changing' }],
     [account_settles_on !== null, { code: 'new_account', figures: { on: account_settles_on ?? '' } }],
   ];
   // The six months above already cover the 90 days that a score needs.
@@ -87,7 +88,7 @@ function shortfallsOf({ inputs, has_open_loan, account_settles_on }: Borrower): 
   return [...unscored, ...checks.filter(([failed]) => failed).map(([, shortfall]) => shortfall)];
 }
 
-/** The instant loan that a business's record supports, or everything that it lacks. Arrears are checked by the lender. */
+/** The instant loan that a business's record supports, or everything that it lacks. What bars all borrowing is checked apart. */
 export function offerFor(
   borrower: Borrower,
   settings: Record<TunableName, number>,

@@ -137,7 +137,7 @@ describe('the offer', () => {
   const SETTINGS = Object.fromEntries(Object.entries(TUNABLES).map(([name, { initial }]) => [name, initial]));
   const offer = (inputs, more = {}) =>
     offerFor(
-      { inputs, largest_repaid: 0, has_open_loan: false, account_settles_on: null, ...more },
+      { inputs, largest_repaid: 0, account_changing: false, account_settles_on: null, ...more },
       SETTINGS,
     );
 
@@ -165,9 +165,9 @@ describe('the offer', () => {
   test('lists everything that is missing', () => {
     const codes = (...args) => offer(...args).map(({ code }) => code);
     expect(codes(SMALL_ORDERS)).toEqual(['few_months', 'few_partners']);
-    expect(codes(OVERDUE, { has_open_loan: true, account_settles_on: TODAY })).toEqual([
-      'open_loan',
+    expect(codes(OVERDUE, { account_changing: true, account_settles_on: TODAY })).toEqual([
       'low_score',
+      'account_changing',
       'new_account',
     ]);
     expect(codes({ ...MILL, counted_orders: 2, counted_trade: LAKH - 1 })).toEqual([

@@ -9,7 +9,7 @@ export const RULE_VERSION = 1;
 export const WRITE_OFF_MONTHS = 24;
 
 const ORDERS_TO_SCORE = 3;
-const DAYS_TO_SCORE = 90;
+export const DAYS_TO_SCORE = 90;
 const CAPS: Record<AssetClass, number> = {
   standard: HIGHEST_SCORE,
   sma_0: 649,

@@ -3,6 +3,7 @@ import type { Row } from './sheet';
 
 /** The header row is looked for among this many filled rows from the top. */
 export const HEADER_SEARCH_ROWS = 100;
+const MOST_COLUMNS = 100;
 const LONGEST_NAME = 120;
 
 /** Says which column a heading names, if any. */
@@ -31,7 +32,7 @@ export function wordsOf(text: string): string[] {
 }
 
 export function headerOf<Column extends string>(row: Row, columnOf: ColumnOf<Column>): Header<Column> {
-  const columns = row.cells.map((cell) => (cell ? columnOf(cell) : undefined));
+  const columns = row.cells.slice(0, MOST_COLUMNS).map((cell) => (cell ? columnOf(cell) : undefined));
   return { row, columns, known: new Set(columns.filter(Boolean)).size };
 }
 

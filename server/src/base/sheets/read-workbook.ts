@@ -42,7 +42,7 @@ function gridSize(xml: string): number {
     rows = Math.max(rows, Number(row));
     columns = Math.max(
       columns,
-      [...letters].reduce((column, letter) => column * 26 + letter.charCodeAt(0) - 64, 0),
+      Array.from(letters).reduce((column, letter) => column * 26 + letter.charCodeAt(0) - 64, 0),
     );
   }
   return rows > MAX_SHEET_ROWS || lastRow > LAST_EXCEL_ROW ? Infinity : Math.max(rows * columns, lastRow / 4);
@@ -52,7 +52,7 @@ function cellText(value: unknown): string {
   if (value instanceof Date) return value.toISOString().slice(0, 10);
   // A formula leaves binary noise in the last places: 0.1 + 0.2 is stored as 0.30000000000000004.
   if (typeof value === 'number') return String(Number(value.toFixed(6)));
-  return String(value ?? '');
+  return typeof value === 'string' || typeof value === 'boolean' ? String(value) : '';
 }
 
 async function readTables(bytes: Uint8Array): Promise<string[][][] | null> {

@@ -34,6 +34,6 @@ export function filledRows(records: string[][]): Row[] {
 
 /** A cell as it is quoted in a message. */
 export function excerpt(cell: string): string {
-  const characters = [...cell.slice(0, 100).replace(/[\p{Cc}\s]+/gu, ' ')];
+  const characters = Array.from(cell.slice(0, 100).replace(/[\p{Cc}\s]+/gu, ' '));
   return characters.length > 40 ? `${characters.slice(0, 40).join('')}…` : characters.join('');
 }

@@ -28,6 +28,10 @@ export const sheets = {
   },
   notices: {},
   statements: {
+    goesToStaff: '{{cause}} The file goes to our staff unread, and they look at it themselves.',
+    sheet_pdf: 'This is a PDF.',
+    sheet_photo: 'This is a photo.',
+    sheet_old_xls: 'This is an old Excel file (.xls), or one locked with a password.',
     statement_no_header: 'No row of headings with a date and amounts in rupees was found.',
     statement_no_entries: 'There are no transactions under the headings.',
     statement_bad_date: 'Row {{row}} has “{{value}}” where a date should be, with the day first.',

@@ -24,6 +24,10 @@ export const sheets = {
   },
   notices: {},
   statements: {
+    goesToStaff: '{{cause}} फ़ाइल बिना पढ़े हमारी टीम को जाती है, और वे इसे ख़ुद देखते हैं।',
+    sheet_pdf: 'यह PDF है।',
+    sheet_photo: 'यह फ़ोटो है।',
+    sheet_old_xls: 'यह पुरानी Excel फ़ाइल (.xls) है, या इस पर पासवर्ड लगा है।',
     statement_no_header: 'तारीख और रुपयों की रकम के शीर्षकों वाली पंक्ति नहीं मिली।',
     statement_no_entries: 'शीर्षकों के नीचे कोई लेन-देन नहीं है।',
     statement_bad_date: 'पंक्ति {{row}} में तारीख (पहले दिन, फिर महीना) की जगह “{{value}}” लिखा है।',

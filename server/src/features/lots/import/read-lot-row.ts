@@ -1,5 +1,6 @@
 import { latinDigits } from '@agri/core/rules/decimal';
-import { type FieldRule, type Problem, textRule } from '@agri/core/rules/fields';
+import { type FieldRule, type Problem } from '@agri/core/rules/fields';
+import { varietyRule } from '@agri/core/rules/lots';
 import type { Paise } from '@agri/core/rules/money';
 import { addressLineRule, districtRule, pinRule, type Place } from '@agri/core/rules/places';
 import type { Grade } from '@agri/core/rules/quality';
@@ -11,8 +12,6 @@ import type { LotColumn } from './lot-columns';
 import type { LotTable } from './lot-table';
 import { readPrice, readQuantity } from './read-measures';
 import { type Unit, unitIn } from './units';
-
-const varietyRule = textRule(60);
 
 export interface ImportedLot {
   row: number;
