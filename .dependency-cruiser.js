@@ -2,11 +2,11 @@
 const floors = [
   ['catalogue', 'settings', 'uploads', 'ledger', 'notifications'],
   ['accounts', 'transfers'],
-  ['lots', 'credit', 'receivables', 'documents'],
-  ['trade', 'payouts'],
+  ['lots', 'credit', 'documents'],
+  ['trade', 'receivables'],
   ['delivery'],
   ['underwriting', 'insurance', 'support', 'market'],
-  ['home', 'suspension', 'privacy', 'reports'],
+  ['home', 'suspension', 'search', 'privacy', 'reports'],
 ];
 
 const features = (names) => `^server/src/features/(${names.join('|')})/`;

@@ -9,7 +9,6 @@ import { ledger } from './features/ledger/feature';
 import { lots } from './features/lots/feature';
 import { market } from './features/market/feature';
 import { notifications } from './features/notifications/feature';
-import { payouts } from './features/payouts/feature';
 import { privacy } from './features/privacy/feature';
 import { receivables } from './features/receivables/feature';
 import { reports } from './features/reports/feature';
@@ -33,9 +32,8 @@ export const FEATURES: Feature[] = [
   trade,
   delivery,
   documents,
-  receivables,
   credit,
-  payouts,
+  receivables,
   transfers,
   market,
   underwriting,

@@ -55,6 +55,14 @@ export function say(
   return i18n.t(key, { lng: language, context, count, replace: params });
 }
 
+type Within<Key, Prefix extends string> = Key extends `${Prefix}.${infer Rest}` ? Rest : never;
+
+/** `say` for one group of strings, such as a paper's. */
+export function sayWithin<const Prefix extends string>(language: Language, prefix: Prefix) {
+  return (key: Within<Keys<Strings>, Prefix>, params?: Params) =>
+    say(language, `${prefix}.${key}` as Keys<Strings>, params);
+}
+
 export function formatsIn(language: Language): Formats {
   return formatsOf(i18n, language);
 }

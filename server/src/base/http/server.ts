@@ -9,6 +9,7 @@ import Fastify, {
   type FastifyInstance,
   type FastifyReply,
   type FastifyRequest,
+  LogController,
 } from 'fastify';
 import type { Services } from '../context';
 import { isDiskFull, isUnavailable } from '../database/database';
@@ -57,7 +58,7 @@ export async function createHttpServer(services: Services, routes: Route[]): Pro
   const { config } = services;
   const server = Fastify({
     loggerInstance: services.log as FastifyBaseLogger,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustProxy,
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: sendRefusal,

@@ -13,6 +13,8 @@ export const PURPOSES: Record<Transfer['purpose'], Purpose> = {
   order_payment: { direction: 'in', move: 'create', account: 'buyer_advances' },
   repayment: { direction: 'in', move: 'collect', account: 'repayments_to_apply' },
   debt_repayment: { direction: 'in', move: 'collect', account: 'supplier_debt' },
+  wrong_amount: { direction: 'in', move: 'collect', account: 'owed_back' },
+  return: { direction: 'out', move: 'refund', account: 'owed_back' },
   refund: { direction: 'out', move: 'refund', account: 'owed_back' },
   surplus: { direction: 'out', move: 'payOut', account: 'owed_back' },
   payout: { direction: 'out', move: 'payOut', account: 'supplier_payable' },

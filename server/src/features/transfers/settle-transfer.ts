@@ -1,7 +1,8 @@
+import { after, HOUR } from '@agri/core/rules/dates';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../../base/context';
 import { type Transfer, transfers } from '../../base/tables/transfers';
-import { post } from '../ledger/post';
+import { postBankEntry } from './post-bank-entry';
 import { PURPOSES } from './purposes';
 
 type Outcome = { status: 'captured' | 'failed' } & Partial<
@@ -21,17 +22,13 @@ export async function settleTransfer(ctx: Context, id: string, outcome: Outcome)
     .returning();
   if (!transfer) return null;
 
-  if (captured) {
-    const { purpose, subject_id, business_id, amount, direction } = transfer;
-    const intoBank = direction === 'in' ? amount : -amount;
-    await post(ctx, {
-      cause: purpose,
-      subject_id,
-      business_id,
-      value_date,
-      debit: { bank: intoBank },
-      credit: { [PURPOSES[purpose].account]: intoBank },
-    });
+  if (captured) await postBankEntry(ctx, transfer, transfer.amount, value_date);
+  else if (PURPOSES[transfer.purpose].account === 'owed_back') {
+    // Money that is owed back stays owed until it has gone.
+    await ctx.db
+      .update(transfers)
+      .set({ retry_at: after(ctx.now, HOUR) })
+      .where(eq(transfers.id, id));
   }
   await ctx.services.settlements[transfer.purpose]?.(ctx, transfer);
   return transfer;

@@ -1,5 +1,5 @@
 import { after, MINUTE } from '@agri/core/rules/dates';
-import { and, eq, isNull, lt, not, or, sql } from 'drizzle-orm';
+import { and, type Column, eq, isNull, lt, lte, not, or, sql } from 'drizzle-orm';
 import { type Context, transact } from '../../base/context';
 import { deadline } from '../../base/jobs';
 import { only } from '../../base/rows';
@@ -11,9 +11,11 @@ import { settleTransfer } from './settle-transfer';
 const STUCK_AFTER = MINUTE;
 
 /** Nothing goes out to a business that was suspended, or whose new bank account awaits approval. */
-export const onHold = sql`(${transfers.direction} = 'out' and exists (
-  select from ${businesses} where ${businesses.id} = ${transfers.business_id}
-  and (${businesses.payouts_held_at} is not null or ${businesses.bank_change_requested_at} is not null)))`;
+export const payoutsHeld = (businessId: Column) => sql`exists (
+  select from ${businesses} payee where payee.id = ${businessId}
+  and (payee.payouts_held_at is not null or payee.bank_change_requested_at is not null))`;
+
+export const onHold = sql<boolean>`(${transfers.direction} = 'out' and ${payoutsHeld(transfers.business_id)})`;
 
 /** The second step: asks the provider once the intent has committed. Asking again is safe, since its id is the key. */
 export function askProvider(ctx: Context, { id, purpose, subject_id, amount }: Transfer): void {
@@ -68,4 +70,14 @@ export const sweepTransfers = deadline(
       or(and(isNull(transfers.sent_at), not(onHold)), lt(transfers.sent_at, after(ctx.now, -STUCK_AFTER))),
     ),
   send,
+);
+
+export const retryRefunds = deadline(
+  'retry refunds',
+  transfers,
+  (ctx) => lte(transfers.retry_at, ctx.now),
+  async (ctx, { id, purpose, subject_id, business_id, amount }) => {
+    await ctx.db.update(transfers).set({ retry_at: null }).where(eq(transfers.id, id));
+    await startTransfer(ctx, { purpose, subject_id, business_id, amount });
+  },
 );
