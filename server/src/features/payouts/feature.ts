@@ -1,3 +1,0 @@
-import type { Feature } from '../../base/feature';
-
-export const payouts: Feature = {};
