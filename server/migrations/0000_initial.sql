@@ -766,6 +766,8 @@ CREATE INDEX "orders_requirement_id_index" ON "orders" USING btree ("requirement
 CREATE INDEX "orders_active_of_buyer" ON "orders" USING btree ("buyer_id","number") WHERE closed_at is null;--> statement-breakpoint
 CREATE INDEX "orders_active_of_supplier" ON "orders" USING btree ("supplier_id","number") WHERE closed_at is null;--> statement-breakpoint
 CREATE INDEX "orders_quoted" ON "orders" USING btree ("expires_at") WHERE status = 'quoted';--> statement-breakpoint
+CREATE INDEX "orders_under_way" ON "orders" USING btree ("promised_date","number") WHERE status in ('paid', 'dispatched');--> statement-breakpoint
+CREATE INDEX "orders_awaiting_quality" ON "orders" USING btree ("quality_due_at") WHERE status = 'delivered';--> statement-breakpoint
 CREATE INDEX "orders_unpaid" ON "orders" USING btree ("lapses_at") WHERE status = 'confirmed';--> statement-breakpoint
 CREATE INDEX "payments_order_id_index" ON "payments" USING btree ("order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "order_paid_once" ON "payments" USING btree ("order_id") WHERE status <> 'failed';--> statement-breakpoint
