@@ -82,5 +82,5 @@ export function AdviceList<Item extends Advice>({
 
 const styles = StyleSheet.create({
   grid: { columnGap: space.lg, rowGap: space.md },
-  factor: { flexBasis: '45%', flexGrow: 1 },
+  factor: { flexBasis: 130, flexGrow: 1 },
 });

@@ -15,7 +15,7 @@ import { useFormats } from '@/hooks/useFormats';
 import { DecisionChip } from '../ApplicationCard';
 import { DecisionForm } from './DecisionForm';
 import { DecisionMade } from './DecisionMade';
-import { Panel, Panels, RecordRows, ScorePanel } from './Panels';
+import { Panels, RecordPanel, ScorePanel } from './Panels';
 import { SecondApproval } from './SecondApproval';
 import { StatementPanel } from './StatementPanel';
 
@@ -73,9 +73,7 @@ export function ApplicationReview({ id }: { id: string }) {
           <Panels>
             <StatementPanel statement={file.statement} file={file.statement_file} />
             <ScorePanel score={file.score} />
-            <Panel title={t('underwriting.desk.record')}>
-              <RecordRows record={file.record} line={file.line} />
-            </Panel>
+            <RecordPanel record={file.record} line={file.line} />
           </Panels>
           <Decision file={file} />
         </DeskDetail>

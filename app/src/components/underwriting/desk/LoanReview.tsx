@@ -7,7 +7,7 @@ import { useFormats } from '@/hooks/useFormats';
 import { DecisionChip } from '../ApplicationCard';
 import { DecisionForm } from './DecisionForm';
 import { DecisionMade } from './DecisionMade';
-import { Panel, Panels, RecordRows, ScorePanel } from './Panels';
+import { Panels, RecordPanel, ScorePanel } from './Panels';
 
 export function LoanReview({ id }: { id: string }) {
   const { t } = useTranslation();
@@ -33,9 +33,7 @@ export function LoanReview({ id }: { id: string }) {
             ]}
           />
           <Panels>
-            <Panel title={t('underwriting.desk.record')}>
-              <RecordRows record={file.record} line={file.line} />
-            </Panel>
+            <RecordPanel record={file.record} line={file.line} />
             <ScorePanel score={file.score} />
           </Panels>
           {file.decided_at ? (

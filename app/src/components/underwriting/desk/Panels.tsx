@@ -3,7 +3,7 @@ import { LOWEST_SCORE } from '@agri/core/rules/score/bands';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Hint, Notice, Row, Section, Stack, ValueRow } from '@/components/common';
+import { Card, Chip, Figure, Hint, Notice, Row, Section, Stack } from '@/components/common';
 import { useFormats } from '@/hooks/useFormats';
 import { BandChip, FactorBars, ScoreDial } from '../ScoreParts';
 
@@ -16,9 +16,16 @@ export function Panels({ children }: { children: ReactNode }) {
   );
 }
 
-export function Panel({ title, aside, children }: { title: string; aside?: ReactNode; children: ReactNode }) {
+interface PanelProps {
+  title: string;
+  aside?: ReactNode;
+  narrow?: boolean;
+  children: ReactNode;
+}
+
+export function Panel({ title, aside, narrow, children }: PanelProps) {
   return (
-    <Card look="plain" label={title} style={styles.panel}>
+    <Card look="plain" label={title} style={narrow ? styles.narrow : styles.wide}>
       <Section title={title} aside={aside}>
         {children}
       </Section>
@@ -29,7 +36,7 @@ export function Panel({ title, aside, children }: { title: string; aside?: React
 export function ScorePanel({ score: { score, uncapped, factors, missing } }: Pick<Dossier, 'score'>) {
   const { t } = useTranslation();
   return (
-    <Panel title={t('underwriting.score.title')} aside={<BandChip score={score} />}>
+    <Panel narrow title={t('underwriting.score.title')} aside={<BandChip score={score} />}>
       <Stack align="center" gap="xs">
         <ScoreDial score={score} size="medium" />
         {uncapped !== null && (
@@ -45,36 +52,39 @@ export function ScorePanel({ score: { score, uncapped, factors, missing } }: Pic
   );
 }
 
-export function RecordRows({ record, line }: Pick<Dossier, 'record' | 'line'>) {
+export function RecordPanel({ record, line }: Pick<Dossier, 'record' | 'line'>) {
   const { t } = useTranslation();
   const { rupees } = useFormats();
-  const { late_payments, payments, days_overdue } = record;
+  const partOf = (part: string | number, whole: string | number) =>
+    t('underwriting.desk.partOf', { part, whole });
+  const figures = {
+    orders: record.counted_orders,
+    partners: record.partners,
+    faults: record.at_fault,
+    late: partOf(record.late_payments, record.payments),
+    monthsVerified: record.months_verified,
+    limitUsed: line ? partOf(rupees(line.used), rupees(line.limit)) : '–',
+  };
+  const overdue = record.days_overdue > 0 && (
+    <Chip tone="error" label={t('underwriting.desk.overdue', { count: record.days_overdue })} />
+  );
   return (
-    <>
-      <ValueRow label={t('underwriting.desk.orders')} value={String(record.counted_orders)} />
-      <ValueRow label={t('underwriting.factors.spread')} value={String(record.partners)} />
-      <ValueRow label={t('underwriting.desk.faults')} value={String(record.at_fault)} />
-      <ValueRow
-        label={t('underwriting.desk.late')}
-        value={t('underwriting.desk.partOf', { part: late_payments, whole: payments })}
-      />
-      <ValueRow label={t('underwriting.desk.monthsVerified')} value={String(record.months_verified)} />
-      {line && (
-        <ValueRow
-          label={t('underwriting.desk.limitUsed')}
-          value={t('underwriting.desk.partOf', { part: rupees(line.used), whole: rupees(line.limit) })}
-        />
-      )}
-      {days_overdue > 0 && (
-        <ValueRow
-          bold
-          ink="error"
-          label={t('common.statuses.overdue')}
-          value={t('common.days', { count: days_overdue })}
-        />
-      )}
-    </>
+    <Panel title={t('underwriting.desk.record')} aside={overdue}>
+      <Row wrap spread gap="lg" align="flex-start">
+        {(Object.keys(figures) as (keyof typeof figures)[]).map((name) => (
+          <Figure
+            key={name}
+            size="lead"
+            label={t(`underwriting.desk.${name}`)}
+            value={String(figures[name])}
+          />
+        ))}
+      </Row>
+    </Panel>
   );
 }
 
-const styles = StyleSheet.create({ panel: { flexBasis: 300, flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  wide: { flexBasis: 380, flexGrow: 4, flexShrink: 1 },
+  narrow: { flexBasis: 250, flexGrow: 1, flexShrink: 1 },
+});

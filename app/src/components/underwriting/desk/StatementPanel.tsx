@@ -38,7 +38,7 @@ function Figures({ statement }: { statement: Statement }) {
         seriesNames={[t('underwriting.statement.total_credits'), t('underwriting.statement.total_debits')]}
         format={(paise) => (paise / LAKH).toFixed(1)}
         formatInFull={formats.rupees}
-        caption={t('underwriting.statement.period', { from: statement.first_date, to: statement.last_date })}
+        caption={t('underwriting.statement.period', { to: statement.last_date })}
         height={130}
       />
       {(['total_credits', 'total_debits', 'average_balance', 'closing_balance'] as const).map((name) => {

@@ -28,7 +28,7 @@ export const underwriting = {
   statement: {
     title: 'बैंक स्टेटमेंट',
     open: 'फ़ाइल खोलें',
-    period: '₹ लाख, {{from, fullDay}} से {{to, fullDay}}',
+    period: '₹ लाख, {{to, fullDay}} तक',
     total_credits: 'जमा',
     total_debits: 'निकासी',
     average_balance: 'औसत बैलेंस',
@@ -142,6 +142,9 @@ export const underwriting = {
     capped: 'बकाया के कारण {{score}} पर रोका गया',
     record: '12 महीनों का व्यापार रिकॉर्ड',
     orders: 'पूरे हुए ऑर्डर',
+    partners: 'साथी',
+    overdue_one: '{{count}} दिन से बकाया',
+    overdue_other: '{{count}} दिन से बकाया',
     faults: 'गलती वाले ऑर्डर',
     late: 'देर से भुगतान',
     monthsVerified: 'सत्यापन के बाद महीने',
