@@ -2,6 +2,7 @@ import { z } from 'zod';
 import * as ask from './ask';
 import type { Endpoints } from './endpoint';
 import * as tell from './tell';
+import { transfer } from './transfers';
 
 const receivable = z.object({
   id: tell.id,
@@ -53,8 +54,6 @@ const earlyPaymentRequest = z.object({
   status: z.enum(['requested', 'disbursed', 'failed']),
 });
 
-const debt = z.object({ debt: tell.decimal, transfer_id: tell.id.nullable() });
-
 export const receivableEndpoints = {
   'GET /receivables': {
     summary: 'What the platform owes this supplier, or has paid',
@@ -95,12 +94,15 @@ export const receivableEndpoints = {
     summary: 'Repay a deduction that came after its payout',
     access: 'business',
     body: z.object({ amount: ask.amount }),
-    response: debt,
+    response: transfer,
   },
   'GET /supplier-overview': {
     summary: 'Stock, sales and money due',
     access: 'business',
-    response: debt.extend({
+    response: z.object({
+      debt: tell.decimal,
+      /** A repayment of the debt that waits for the bank. */
+      transfer_id: tell.id.nullable(),
       live_lots: z.int(),
       stock_on_offer: tell.decimal,
       money_due: tell.decimal,

@@ -7,7 +7,7 @@ import * as tell from './tell';
 
 const utr = ask.field(utrRule);
 
-const transfer = z.object({
+export const transfer = z.object({
   id: tell.id,
   number: z.int(),
   direction: z.enum(['in', 'out']),

@@ -17,3 +17,4 @@ export {
 export { atLeast, chosen, optional, readWith } from './rules';
 export { NumberField, RupeesField, StepperField, TextField } from './TextField';
 export { type Binding, type Form, useForm } from './useForm';
+export { StatementRow } from './StatementRow';

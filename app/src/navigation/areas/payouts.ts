@@ -4,6 +4,7 @@ import type { Screens } from '../routes';
 declare module '../routes' {
   interface Routes {
     Receivable: { id: string };
+    PaidReceivables: undefined;
   }
 }
 
@@ -11,5 +12,9 @@ export const payoutScreens = {
   Receivable: {
     path: 'receivables/:id',
     component: lazy(() => import('@/screens/finance/ReceivableScreen')),
+  },
+  PaidReceivables: {
+    path: 'payments-received',
+    component: lazy(() => import('@/screens/finance/PaidReceivablesScreen')),
   },
 } satisfies Screens;

@@ -1,5 +1,5 @@
-import { DeskPage } from '@/components/ops';
+import { TransfersDesk } from '@/components/payouts/desk/TransfersDesk';
 
 export default function PaymentsDesk() {
-  return <DeskPage>{null}</DeskPage>;
+  return <TransfersDesk stages={['reported', 'unreported', 'received']} />;
 }

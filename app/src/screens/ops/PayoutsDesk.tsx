@@ -1,5 +1,6 @@
-import { DeskPage } from '@/components/ops';
+import { BankFiles } from '@/components/payouts/desk/BankFiles';
+import { TransfersDesk } from '@/components/payouts/desk/TransfersDesk';
 
 export default function PayoutsDesk() {
-  return <DeskPage>{null}</DeskPage>;
+  return <TransfersDesk stages={['to_export', 'exported', 'held', 'paid_out']} tools={<BankFiles />} />;
 }

@@ -16,6 +16,7 @@ import { delivery } from './app/delivery';
 import { disputes } from './app/disputes';
 import { receivables } from './app/receivables';
 import { credit } from './app/credit';
+import { transfers } from './app/transfers';
 import { underwriting } from './app/underwriting';
 import { creditDesk } from './app/credit-desk';
 import { documents } from './app/documents';
@@ -46,6 +47,7 @@ export const strings = {
   delivery,
   disputes,
   receivables,
+  transfers,
   credit,
   underwriting,
   creditDesk,

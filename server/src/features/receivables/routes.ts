@@ -1,6 +1,7 @@
 import { route } from '../../base/http/route';
+import { showTransfer } from '../transfers/report-transfer';
 import { payoutAdvice } from './advice';
-import { debtOf, repayDebt } from './debt';
+import { repayDebt } from './debt';
 import { supplierOverview } from './overview';
 import { readEarlyRequest, requestEarlyPayment } from './request-early-payment';
 import { listReceivables, showReceivable } from './show-receivables';
@@ -16,7 +17,7 @@ export const receivableRoutes = [
   }),
   route('POST /supplier-debt/repayments', async (ctx, { actor, body }) => {
     const transfer = await repayDebt(ctx, actor, body.amount);
-    return async (later) => ({ debt: await debtOf(later, actor.business.id), transfer_id: transfer.id });
+    return (later) => showTransfer(later, actor, transfer.id);
   }),
   route('GET /supplier-overview', (ctx, { actor }) => supplierOverview(ctx, actor)),
   route('GET /supplier-statement', (ctx, { actor, query }) => supplierStatement(ctx, actor, query)),

@@ -112,6 +112,7 @@ export const common = {
   discardQuestion: 'Close without saving what you typed?',
   discard: 'Discard',
   keepEditing: 'Keep editing',
+  period: { from: 'From', to: 'To', pdf: 'Download PDF', csv: 'CSV' },
   files: {
     camera: 'Camera',
     gallery: 'Photos',

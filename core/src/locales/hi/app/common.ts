@@ -112,6 +112,7 @@ export const common = {
   discardQuestion: 'जो भरा है उसे सेव किए बिना बंद करें?',
   discard: 'छोड़ दें',
   keepEditing: 'भरते रहें',
+  period: { from: 'कब से', to: 'कब तक', pdf: 'PDF डाउनलोड करें', csv: 'CSV' },
   files: {
     camera: 'कैमरा',
     gallery: 'गैलरी',
