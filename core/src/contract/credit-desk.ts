@@ -6,7 +6,12 @@ import type { Endpoints, Received } from './endpoint';
 import { loan, loanSummary } from './loans';
 import * as tell from './tell';
 
-const borrower = z.object({ id: tell.id, legal_name: z.string(), district: z.string(), state: tell.state });
+const borrower = z.object({
+  id: tell.id,
+  legal_name: z.string(),
+  district: z.string(),
+  state: tell.state.nullable(),
+});
 
 const deskLine = z.object({
   id: tell.id,
@@ -104,7 +109,6 @@ export const creditDeskEndpoints = {
     query: ask.page.extend({ search }),
     response: tell.page(deskLine),
   },
-  'GET /ops/credit-lines/:id': { summary: 'One credit line', access: 'credit', response: deskLine },
   'POST /ops/credit-lines/:id/freeze': {
     summary: 'Stop new draws on a line',
     access: 'credit',

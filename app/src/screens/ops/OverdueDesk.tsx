@@ -1,5 +1,5 @@
-import { DeskPage } from '@/components/ops';
+import { AccountsQueue, useViews } from '@/components/credit/desk/Queues';
 
 export default function OverdueDesk() {
-  return <DeskPage>{null}</DeskPage>;
+  return <AccountsQueue {...useViews(['overdue', 'write_off'])} />;
 }

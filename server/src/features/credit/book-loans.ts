@@ -14,7 +14,7 @@ interface Booking {
 }
 
 /** The columns that follow from a replay. */
-export function figuresOf(ctx: Context, { loan, position }: Replayed) {
+export function figuresOf(ctx: Pick<Context, 'today'>, { loan, position }: Replayed) {
   const next_due_on = position.nextDue?.due_date ?? null;
   const owing: LoanStatus = loan.written_off_on ? 'written_off' : 'open';
   const firstReminder = next_due_on && nextReminderOn(next_due_on, addDays(ctx.today, -1));

@@ -4,15 +4,16 @@ import { and, between, eq } from 'drizzle-orm';
 import type { Feature } from '../../base/feature';
 import { loans } from '../../base/tables/credit';
 import { overdueLoansOf } from './arrears';
+import { inView } from './desk/list-accounts';
+import { deskRoutes } from './desk/routes';
 import { accrueLoans, remindBorrowers } from './end-of-day';
 import { invariants } from './invariants';
 import { settleLoanPayout } from './open-instant-loan';
-import { isOverdue } from './queries';
 import { borrowerRoutes } from './routes';
 import { settleRepayment } from './settle-repayment';
 
 export const credit: Feature = {
-  routes: [...borrowerRoutes],
+  routes: [...borrowerRoutes, ...deskRoutes],
   jobs: [accrueLoans, remindBorrowers],
   settlements: { repayment: settleRepayment, loan_payout: settleLoanPayout },
   openActions: {
@@ -29,11 +30,7 @@ export const credit: Feature = {
         ),
   },
   queues: {
-    overdue: (ctx) =>
-      ctx.db
-        .select({ id: loans.id })
-        .from(loans)
-        .where(and(isOverdue(ctx), eq(loans.status, 'open'))),
+    overdue: (ctx) => ctx.db.select({ id: loans.id }).from(loans).where(inView(ctx, 'overdue')),
   },
   invariants,
 };

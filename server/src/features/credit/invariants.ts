@@ -8,7 +8,7 @@ import { replayAll } from './queries';
 
 const BATCH = 500;
 
-async function differingFromLedger(ctx: Context, batch: Loan[]): Promise<Loan[]> {
+async function differingFromLedger(ctx: Pick<Context, 'db' | 'today'>, batch: Loan[]): Promise<Loan[]> {
   const { subject_id, account, amount } = ledgerLines;
   const posted = await ctx.db
     .select({ subject_id, account, balance: sum(amount).mapWith(Number) })

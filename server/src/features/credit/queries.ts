@@ -33,7 +33,7 @@ export function countedEvents(events: LoanEventRow[]): DatedEvent[] {
 }
 
 /** Another server's clock may already have booked the next day. */
-export function todayFor(ctx: Context, loan: Loan): Day {
+export function todayFor(ctx: Pick<Context, 'today'>, loan: Loan): Day {
   return loan.booked_on > ctx.today ? loan.booked_on : ctx.today;
 }
 
@@ -49,7 +49,7 @@ function replayOne(loan: Loan, events: LoanEventRow[], today: Day): Replayed {
 
 /** Replays any number of loans with one query. */
 export async function replayAll<Row extends Loan>(
-  ctx: Context,
+  ctx: Pick<Context, 'db' | 'today'>,
   rows: Row[],
   dayFor = (loan: Loan) => todayFor(ctx, loan),
 ): Promise<(Replayed & { loan: Row })[]> {

@@ -1,6 +1,13 @@
 export const creditDesk = {
   search: 'Search business, GSTIN or loan',
-  views: { overdue: 'Overdue', write_off: 'Write-offs', owing: 'Open', closed: 'Closed', lines: 'Lines' },
+  views: {
+    summary: 'Summary',
+    overdue: 'Overdue',
+    write_off: 'Write-offs',
+    owing: 'Open',
+    closed: 'Closed',
+    lines: 'Lines',
+  },
   empty: {
     overdue: 'Nobody is overdue',
     write_off: 'No write-off is waiting',
@@ -8,6 +15,7 @@ export const creditDesk = {
     closed: 'No closed draws or loans',
     lines: 'No credit lines',
   },
+  noMatch: 'Nothing matches that search',
   emptyHint: 'Try another view, or a shorter search.',
   classes: { standard: 'Standard', sma_0: 'SMA-0', sma_1: 'SMA-1', sma_2: 'SMA-2', npa: 'NPA' },
   ages: {
@@ -33,17 +41,13 @@ export const creditDesk = {
     principal: 'principal left',
     charges: 'late charges',
     payoff: 'pay-off today',
-    call: 'Call {{phone}}',
-    decisions: 'Decisions',
-    reason: 'Reason',
-    reasonShown: 'Reason, shown to the borrower',
   },
   notes: {
     title: 'Notes',
     none: 'No notes yet. Record each call and promise to pay.',
     label: 'New note, seen only by staff',
     add: 'Add note',
-    by: '{{author}} · {{at, moment}}',
+    by: '{{title}} · {{author}} · {{at, moment}}',
   },
   waive: {
     action: 'Waive charges',
@@ -59,7 +63,7 @@ export const creditDesk = {
   },
   writeOff: {
     waiting: 'Write-off waiting',
-    proposed: 'A write-off awaits a second member of staff: {{reason}}',
+    proposed: 'A write-off awaits your decision. Its reason is in the notes.',
     ask_write_off: 'Propose write-off',
     approve_write_off: 'Approve write-off',
     refuse_write_off: 'Refuse write-off',
@@ -76,6 +80,7 @@ export const creditDesk = {
     unfreezeHint: 'Orders can be paid from this line again.',
     cut: 'Cut the limit',
     cutHint: 'It can go down to the {{used, rupees}} that is used. Only an application raises it again.',
+    reasonShown: 'Reason, shown to the borrower',
     newLimit: 'New limit',
     cutTo: 'Cut to {{limit, rupees}}',
   },

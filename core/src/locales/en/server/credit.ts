@@ -21,6 +21,7 @@ export const credit = {
     schedule_never_ends:
       'An instalment of {{instalment, rupees}} is less than the first month’s interest of {{interest, rupees}}. Choose a shorter term or a larger instalment.',
     statement_too_long: 'A PDF holds up to {{max}} transactions. Choose fewer days, or take the CSV.',
+    nothing_to_cut: 'The whole limit is used, so there is nothing to cut.',
     not_reversible: 'Only a repayment that came through the bank can be reversed.',
     no_charges_to_waive: 'There are no late charges to waive.',
     write_off_not_overdue: 'Only an overdue account can be written off.',
@@ -73,7 +74,6 @@ export const credit = {
     principal: 'Principal',
     interest: 'Interest',
     charges: 'Late charges',
-    surplus: 'Overpaid',
     balance: 'Principal left',
   },
   facts: {

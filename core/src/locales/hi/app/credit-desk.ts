@@ -1,6 +1,13 @@
 export const creditDesk = {
   search: 'कारोबार, GSTIN या लोन खोजें',
-  views: { overdue: 'बकाया', write_off: 'बट्टा खाता', owing: 'चालू', closed: 'बंद', lines: 'लिमिट' },
+  views: {
+    summary: 'सारांश',
+    overdue: 'बकाया',
+    write_off: 'बट्टा खाता',
+    owing: 'चालू',
+    closed: 'बंद',
+    lines: 'लिमिट',
+  },
   empty: {
     overdue: 'किसी पर बकाया नहीं है',
     write_off: 'बट्टे खाते का कोई प्रस्ताव नहीं है',
@@ -8,6 +15,7 @@ export const creditDesk = {
     closed: 'कोई बंद उधार या लोन नहीं',
     lines: 'कोई लिमिट नहीं',
   },
+  noMatch: 'इस खोज से कुछ नहीं मिला',
   emptyHint: 'दूसरी सूची देखें, या कम शब्दों से खोजें।',
   classes: { standard: 'मानक', sma_0: 'SMA-0', sma_1: 'SMA-1', sma_2: 'SMA-2', npa: 'NPA' },
   ages: {
@@ -33,17 +41,13 @@ export const creditDesk = {
     principal: 'बाकी मूलधन',
     charges: 'देरी का शुल्क',
     payoff: 'आज पूरा चुकाने पर',
-    call: '{{phone}} पर कॉल करें',
-    decisions: 'फ़ैसले',
-    reason: 'वजह',
-    reasonShown: 'वजह, जो उधार लेने वाले को दिखेगी',
   },
   notes: {
     title: 'नोट',
     none: 'अभी कोई नोट नहीं। हर कॉल और भुगतान का वादा यहाँ लिखें।',
     label: 'नया नोट, सिर्फ़ स्टाफ़ को दिखेगा',
     add: 'नोट जोड़ें',
-    by: '{{author}} · {{at, moment}}',
+    by: '{{title}} · {{author}} · {{at, moment}}',
   },
   waive: {
     action: 'शुल्क माफ़ करें',
@@ -59,7 +63,7 @@ export const creditDesk = {
   },
   writeOff: {
     waiting: 'बट्टे खाते का प्रस्ताव',
-    proposed: 'बट्टे खाते के प्रस्ताव पर दूसरे स्टाफ़ की मंज़ूरी बाकी है: {{reason}}',
+    proposed: 'बट्टे खाते के प्रस्ताव पर आपका फ़ैसला बाकी है। वजह नोट में है।',
     ask_write_off: 'बट्टे खाते का प्रस्ताव दें',
     approve_write_off: 'बट्टे खाते में डालें',
     refuse_write_off: 'प्रस्ताव नामंज़ूर करें',
@@ -76,6 +80,7 @@ export const creditDesk = {
     unfreezeHint: 'इस लिमिट से ऑर्डर का भुगतान फिर हो सकेगा।',
     cut: 'लिमिट घटाएँ',
     cutHint: 'इस्तेमाल हुए {{used, rupees}} तक घटा सकते हैं। यह फिर आवेदन से ही बढ़ेगी।',
+    reasonShown: 'वजह, जो उधार लेने वाले को दिखेगी',
     newLimit: 'नई लिमिट',
     cutTo: 'घटाकर {{limit, rupees}} करें',
   },

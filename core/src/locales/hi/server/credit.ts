@@ -20,6 +20,7 @@ export const credit = {
     schedule_never_ends:
       '{{instalment, rupees}} की किस्त पहले महीने के ब्याज {{interest, rupees}} से कम है। अवधि घटाएँ या किस्त बढ़ाएँ।',
     statement_too_long: 'PDF में {{max}} तक लेन-देन आते हैं। कम दिन चुनें, या CSV लें।',
+    nothing_to_cut: 'पूरी लिमिट इस्तेमाल में है, इसलिए घटाने को कुछ नहीं है।',
     not_reversible: 'सिर्फ़ बैंक से आया भुगतान ही रद्द हो सकता है।',
     no_charges_to_waive: 'माफ़ करने के लिए देरी का कोई शुल्क नहीं है।',
     write_off_not_overdue: 'सिर्फ़ बकाया खाता ही बट्टे खाते में डाला जा सकता है।',
@@ -71,7 +72,6 @@ export const credit = {
     principal: 'मूलधन',
     interest: 'ब्याज',
     charges: 'देरी का शुल्क',
-    surplus: 'ज़्यादा जमा',
     balance: 'बाकी मूलधन',
   },
   facts: {
