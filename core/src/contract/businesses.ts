@@ -17,7 +17,7 @@ export const bankChange = z.object({
   created_at: tell.moment,
 });
 
-export const businessProfile = ownBusiness.extend({
+const businessProfile = ownBusiness.extend({
   country_name: z.string(),
   documents: z.array(tell.file),
   payouts_held_at: tell.moment.nullable(),

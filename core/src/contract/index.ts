@@ -15,6 +15,7 @@ import { privacyEndpoints } from './privacy';
 import { receivableEndpoints } from './receivables';
 import { reportEndpoints } from './reports';
 import { requirementEndpoints } from './requirements';
+import { searchEndpoints } from './search';
 import { sessionEndpoints } from './session';
 import { settingEndpoints } from './settings';
 import { staffEndpoints } from './staff';
@@ -30,6 +31,7 @@ export const contract = {
   ...homeEndpoints,
   ...businessEndpoints,
   ...staffEndpoints,
+  ...searchEndpoints,
   ...settingEndpoints,
   ...notificationEndpoints,
   ...lotEndpoints,

@@ -32,7 +32,7 @@ export const businessRow = ownBusiness
   .extend({ submitted_at: tell.moment });
 
 /** A business as staff see it. */
-export const businessFile = ownBusiness.extend({
+const businessFile = ownBusiness.extend({
   phone: z.string().nullable(),
   country_name: z.string(),
   documents: z.array(tell.file),
@@ -43,15 +43,14 @@ export const businessFile = ownBusiness.extend({
   borrowing_paused_until: tell.moment.nullable(),
 });
 
-export const bankChangeFile = bankChange.extend({
-  business: businessRow.extend(ownBusiness.pick({ bank_ifsc: true, bank_account_last4: true }).shape),
-  documents: z.array(tell.file),
-});
-
-export const staffMember = z.object({ id: tell.id, phone: z.string(), scopes: z.array(z.enum(SCOPES)) });
+const staffMember = z.object({ id: tell.id, phone: z.string(), scopes: z.array(z.enum(SCOPES)) });
 
 const because = z.object({ reason: ask.reason });
-const scopes = z.array(z.enum(SCOPES)).min(1).max(SCOPES.length);
+const scopes = z
+  .array(z.enum(SCOPES))
+  .min(1)
+  .max(10)
+  .transform((given) => SCOPES.filter((scope) => given.includes(scope)));
 
 export const staffEndpoints = {
   'GET /ops/verifications': {
@@ -76,5 +75,80 @@ export const staffEndpoints = {
     access: 'ops',
     body: because,
     response: businessFile,
+  },
+  'POST /ops/businesses/:id/phone': {
+    summary: 'Replace a lost phone number. It ends every sign-in, and pauses borrowing for 7 days',
+    access: 'ops',
+    body: because.extend({ phone: ask.field(phoneRule) }),
+    response: businessFile,
+  },
+  'POST /ops/businesses/:id/suspend': {
+    summary: 'Suspend a business: hide its lots, cancel its unpaid orders and hold its payouts',
+    access: 'ops',
+    body: because,
+    response: businessFile,
+  },
+  'POST /ops/businesses/:id/reinstate': {
+    summary: 'End a suspension. Payouts stay held until finance staff release them',
+    access: 'ops',
+    body: because,
+    response: businessFile,
+  },
+  'GET /ops/payout-holds': {
+    summary: 'Businesses whose payouts a suspension has held, oldest first',
+    access: 'finance',
+    query: ask.page,
+    response: tell.page(businessRow.extend({ payouts_held_at: tell.moment.nullable() })),
+  },
+  'POST /ops/businesses/:id/release-payouts': {
+    summary: 'Release the payouts that a suspension held',
+    access: 'finance',
+    body: because,
+    response: businessFile,
+  },
+  'GET /ops/bank-changes': {
+    summary: 'Changes of bank account that await approval, oldest first',
+    access: 'finance',
+    query: ask.page,
+    response: tell.page(bankChange.extend({ legal_name: z.string() })),
+  },
+  'GET /ops/bank-changes/:id': {
+    summary: 'A change of bank account with its papers, and any other business that has the new account',
+    access: 'finance',
+    response: bankChange.extend({
+      business: businessFile,
+      documents: z.array(tell.file),
+      related: z.array(namesake),
+    }),
+  },
+  'POST /ops/bank-changes/:id/approve': {
+    summary: 'Approve a change of bank account',
+    access: 'finance',
+    body: z.object({ reason: ask.reason.optional() }),
+    response: bankChange,
+  },
+  'POST /ops/bank-changes/:id/reject': {
+    summary: 'Refuse a change of bank account, with a reason that the business will read',
+    access: 'finance',
+    body: because,
+    response: bankChange,
+  },
+  'GET /ops/staff': { summary: 'Every member of staff', access: 'admin', response: tell.page(staffMember) },
+  'POST /ops/staff': {
+    summary: 'Add a member of staff, by a phone number that has no business',
+    access: 'admin',
+    body: z.object({ phone: ask.field(phoneRule), scopes }),
+    response: staffMember,
+  },
+  'PATCH /ops/staff/:id': {
+    summary: 'Change the scopes of a member of staff',
+    access: 'admin',
+    body: z.object({ scopes }),
+    response: staffMember,
+  },
+  'DELETE /ops/staff/:id': {
+    summary: 'Remove a member of staff, and end their sign-ins',
+    access: 'admin',
+    response: tell.done,
   },
 } satisfies Endpoints;

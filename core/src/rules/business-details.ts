@@ -1,6 +1,6 @@
 import { INDIA, type Role } from './businesses';
 import { codeRule, type FieldRule, type Problem, textRule } from './fields';
-import { accountNumberRule, gstinRule, ifscRule, panInGstin, panRule } from './identifiers';
+import { accountNumberRule, gstinRule, gstinShapeRule, ifscRule, panInGstin, panRule } from './identifiers';
 import { addressLineRule, districtRule, pinRule } from './places';
 
 export const MAX_PAPERS = 6;
@@ -19,11 +19,10 @@ export interface Declared {
 function gstinContaining(typedPan = ''): FieldRule<string> {
   const pan = panRule(typedPan);
   return (typed) => {
-    const gstin = gstinRule(typed);
+    const shaped = gstinShapeRule(typed);
     // A wrong PAN says more than a wrong check character, so it is reported first.
-    const whole = 'value' in gstin || gstin.problem === 'gstin_mistyped';
-    const inside = panInGstin(typed.replace(/[\s-]/g, '').toUpperCase());
-    return whole && 'value' in pan && inside !== pan.value ? { problem: 'gstin_pan_mismatch' } : gstin;
+    const mismatched = 'value' in shaped && 'value' in pan && panInGstin(shaped.value) !== pan.value;
+    return mismatched ? { problem: 'gstin_pan_mismatch' } : gstinRule(typed);
   };
 }
 

@@ -22,7 +22,7 @@ export function gstinCheckCharacter(body: string): string {
   return ((36 - (total % 36)) % 36).toString(36).toUpperCase();
 }
 
-const gstinShapeRule = codeRule(new RegExp(`^\\d{2}${PAN}[1-9A-Z]Z[0-9A-Z]$`), 'bad_gstin');
+export const gstinShapeRule = codeRule(new RegExp(`^\\d{2}${PAN}[1-9A-Z]Z[0-9A-Z]$`), 'bad_gstin');
 
 export const gstinRule: FieldRule<string> = (typed) => {
   const read = gstinShapeRule(typed);

@@ -1,4 +1,4 @@
-import { decimalRule, type FieldRule, rupeesRule, wholeNumberRule } from './fields';
+import { decimalRule, type FieldRule, rupeesRule, textRule, wholeNumberRule } from './fields';
 import { LAKH, RUPEE } from './money';
 
 export interface Tunable {
@@ -75,3 +75,9 @@ export const FLAGS = [
   'insurance',
 ] as const;
 export type Flag = (typeof FLAGS)[number];
+
+export const TUNABLE_NAMES = Object.keys(TUNABLES) as TunableName[];
+
+export const freightRateRule = TUNABLES.freight_between_states.rule;
+export const grievanceContactRule = textRule(200, 5);
+export const MAX_PORTS = 50;

@@ -17,6 +17,7 @@ import {
   Touchable,
 } from '../common';
 import { BrandMark } from '../common/BrandMark';
+import { PlatformCall } from '../settings/PlatformCall';
 
 const ICONS: Record<Desk, IconName> = {
   verification: 'shield-checkmark-outline',
@@ -103,6 +104,7 @@ export function DeskMenu({ current, onChoose }: { current?: Desk; onChoose: (des
         </Stack>
       </Row>
       <ScrollView role="navigation" contentContainerStyle={styles.menu}>
+        {user.scopes.includes('admin') && current !== 'settings' && <PlatformCall />}
         {groups.map((group) => (
           <View key={group}>
             <Hint style={styles.group}>{t(`shell.console.${group}`)}</Hint>

@@ -5,10 +5,12 @@ declare module '../routes' {
   interface Routes {
     BusinessSetup: undefined;
     Inbox: undefined;
+    BankDetails: undefined;
   }
 }
 
 export const accountScreens = {
   BusinessSetup: { path: 'setup', component: lazy(() => import('@/screens/auth/BusinessSetupScreen')) },
   Inbox: { path: 'inbox', component: lazy(() => import('@/screens/profile/InboxScreen')) },
+  BankDetails: { path: 'bank', component: lazy(() => import('@/screens/profile/BankDetailsScreen')) },
 } satisfies Screens;

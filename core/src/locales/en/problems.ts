@@ -40,6 +40,7 @@ export const problems = {
   offer_not_lower: 'Offer less than {{price, rupees}}, or leave this empty.',
   choose_one: 'Choose at least one.',
   bad_tax_id: 'A tax ID has 4 to 30 letters and digits.',
+  gstin_other_state: 'This GSTIN is of another state than the address.',
   gstin_taken: 'Another business has this GSTIN. If it is yours, contact support.',
   buyer_needs_gstin: 'A buyer needs a GSTIN. Without one, choose only Supplier.',
   overseas_buys_only: 'A business outside India can only buy.',

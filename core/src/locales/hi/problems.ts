@@ -38,6 +38,7 @@ export const problems = {
   offer_not_lower: '{{price, rupees}} से कम भाव लगाएँ, या इसे खाली छोड़ें।',
   choose_one: 'कम से कम एक चुनें।',
   bad_tax_id: 'टैक्स ID में 4 से 30 अक्षर और अंक होते हैं।',
+  gstin_other_state: 'यह GSTIN पते वाले राज्य का नहीं है।',
   gstin_taken: 'यह GSTIN किसी और कारोबार के पास दर्ज है। आपका हो तो सहायता से संपर्क करें।',
   buyer_needs_gstin: 'खरीदार के लिए GSTIN ज़रूरी है। न हो तो सिर्फ़ विक्रेता चुनें।',
   overseas_buys_only: 'भारत से बाहर का कारोबार सिर्फ़ खरीद सकता है।',

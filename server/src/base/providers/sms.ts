@@ -1,6 +1,8 @@
 import type { Logger } from 'pino';
 
 export interface Sms {
+  /** The same each time that one message is tried again. */
+  id?: string;
   phone: string;
   text: string;
   /** The one-time code in `text`, if it carries one. */

@@ -13,6 +13,9 @@ import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { id, moment, shortNumber } from './columns';
 
+/** The words of a business's name, which staff search by. Punctuation parts them, as in "M/s A.B. Traders". */
+export const NAME_WORDS = sql`to_tsvector('simple', translate(legal_name, './-@', '    '))`;
+
 export const businesses = pgTable(
   'businesses',
   {
@@ -44,6 +47,8 @@ export const businesses = pgTable(
     /** Set while a change of account awaits approval, which holds payouts. */
     bank_change_requested_at: moment(),
     bank_changed_at: moment(),
+    /** The status that reinstating restores. */
+    suspended_from: text({ enum: BUSINESS_STATUSES }),
     /** Set by suspension, until finance staff release the payouts. */
     payouts_held_at: moment(),
     borrowing_paused_until: moment(),
@@ -57,6 +62,10 @@ export const businesses = pgTable(
     index().on(table.status, table.submitted_at, table.number),
     index().on(table.pan),
     index().on(table.bank_account_digest),
+    index('businesses_name_words').using('gin', NAME_WORDS),
+    index('businesses_payouts_held')
+      .on(table.payouts_held_at, table.number)
+      .where(sql`payouts_held_at is not null`),
     // A claim that staff turned down must not keep the real holder out.
     uniqueIndex('businesses_gstin_unique')
       .on(table.gstin)
@@ -92,19 +101,27 @@ export const bankChanges = pgTable(
 );
 export type BankChange = typeof bankChanges.$inferSelect;
 
-export const users = pgTable('users', {
-  id: id(),
-  phone: text().notNull().unique(),
-  language: text().$type<Language>().notNull(),
-  business_id: uuid()
-    .unique()
-    .references(() => businesses.id),
-  staff: boolean().notNull().default(false),
-  scopes: text({ enum: SCOPES }).array().notNull().default([]),
-  /** What this user wants no SMS about. */
-  muted_topics: text({ enum: SMS_TOPICS }).array().notNull().default([]),
-  created_at: moment().notNull(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: id(),
+    phone: text().notNull().unique(),
+    language: text().$type<Language>().notNull(),
+    business_id: uuid()
+      .unique()
+      .references(() => businesses.id),
+    staff: boolean().notNull().default(false),
+    scopes: text({ enum: SCOPES }).array().notNull().default([]),
+    /** What this user wants no SMS about. */
+    muted_topics: text({ enum: SMS_TOPICS }).array().notNull().default([]),
+    created_at: moment().notNull(),
+  },
+  (table) => [
+    index('users_staff')
+      .on(table.created_at)
+      .where(sql`staff`),
+  ],
+);
 export type User = typeof users.$inferSelect;
 
 export const sessions = pgTable(

@@ -20,15 +20,13 @@ export async function notify(
   to: string | string[],
   { urgent, params = {}, ...notice }: Notice,
 ): Promise<void> {
-  const rows = [to]
-    .flat()
-    .map((business_id) => ({
-      ...notice,
-      business_id,
-      params,
-      sms_due_at: urgent ? ctx.now : null,
-      created_at: ctx.now,
-    }));
+  const rows = [to].flat().map((business_id) => ({
+    ...notice,
+    business_id,
+    params,
+    sms_due_at: urgent ? ctx.now : null,
+    created_at: ctx.now,
+  }));
   for (let first = 0; first < rows.length; first += ROWS_PER_INSERT) {
     await ctx.db.insert(notifications).values(rows.slice(first, first + ROWS_PER_INSERT));
   }

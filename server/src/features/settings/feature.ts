@@ -1,3 +1,4 @@
 import type { Feature } from '../../base/feature';
+import { settingRoutes } from './routes';
 
-export const settings: Feature = {};
+export const settings: Feature = { routes: settingRoutes };

@@ -1,1 +1,6 @@
-export const inbox = {};
+export const inbox = {
+  markAll: 'Mark all as read',
+  unread: 'Unread',
+  empty: 'No notifications yet',
+  emptyHint: 'News of your orders, quotes and payments will come here.',
+};

@@ -1,1 +1,33 @@
-export const profile = {};
+export const profile = {
+  since: 'Since {{at, month}}',
+  businessHint: 'Name, tax details, address and roles',
+  bank: {
+    title: 'Bank details',
+    current: 'Payouts and refunds go to',
+    change: 'Change bank account',
+    how: 'A change needs a code sent by SMS and our approval. Your payouts are held until then.',
+    waiting: 'A change is waiting for approval',
+    waitingText: 'New account: {{account}}. Your payouts are held until we decide.',
+    withdraw: 'Cancel the change',
+    withdrawText: 'Payouts will go to your present account again.',
+    refused: '{{account}} was not approved',
+    held: 'Your payouts are on hold. Contact support.',
+    paper: 'Cancelled cheque or passbook page',
+    codeSent: 'Sent by SMS to {{phone}}',
+    ask: 'Send for approval',
+  },
+  sms: {
+    title: 'Notifications',
+    hint: 'Choose what comes by SMS',
+    about: 'Everything comes to the bell in the app. Urgent news also comes by SMS, for what you tick here.',
+    always: 'Codes, and changes to your account, always come by SMS.',
+    topics: {
+      orders: 'Orders and lorries',
+      market: 'Lots, requirements and quotes',
+      money: 'Payouts and limits',
+      credit: 'Loans and repayment reminders',
+      support: 'Replies from support',
+    },
+  },
+  signOutText: 'What is saved on this phone is cleared. You will need an SMS code to sign in again.',
+};

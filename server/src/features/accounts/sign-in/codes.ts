@@ -8,6 +8,7 @@ import { refuse } from '../../../base/refusal';
 import { smsCodes } from '../../../base/tables/accounts';
 import { say } from '../../../base/words';
 
+export const RESEND_SECONDS = 30;
 const CODE_LIFE = 5 * MINUTE;
 const TRIES_A_CODE = 5;
 const UNUSED_CODES_AN_HOUR = {

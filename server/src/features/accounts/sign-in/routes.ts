@@ -6,10 +6,8 @@ import { refuse } from '../../../base/refusal';
 import { only } from '../../../base/rows';
 import { sessions, users } from '../../../base/tables/accounts';
 import { flagsOf, readSettings } from '../../settings/store';
-import { sendCode, spendCode } from './codes';
+import { RESEND_SECONDS, sendCode, spendCode } from './codes';
 import { openSession } from './open-session';
-
-const RESEND_SECONDS = 30;
 
 async function describeSession(ctx: Context, { user, business }: Pick<Actor, 'user' | 'business'>) {
   return { user, business, now: ctx.now, flags: flagsOf(await readSettings(ctx)) };

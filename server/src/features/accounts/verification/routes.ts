@@ -3,6 +3,7 @@ import { route } from '../../../base/http/route';
 import { keyset } from '../../../base/paging';
 import { businesses } from '../../../base/tables/accounts';
 import { readBusinessFile } from './business-file';
+import { changePhone } from './change-phone';
 import { rejectBusiness, verifyBusiness } from './decide-verification';
 
 export const awaitsVerification = and(
@@ -31,6 +32,11 @@ export const verificationRoutes = [
 
   route('POST /ops/businesses/:id/reject', async (ctx, { actor, params, body, language }) => {
     await rejectBusiness(ctx, actor, params.id, body.reason);
+    return readBusinessFile(ctx, language, params.id);
+  }),
+
+  route('POST /ops/businesses/:id/phone', async (ctx, { actor, params, body, language }) => {
+    await changePhone(ctx, actor, params.id, body);
     return readBusinessFile(ctx, language, params.id);
   }),
 ];

@@ -1,0 +1,5 @@
+import { Chip } from '../../common';
+
+export function OrderStatusChip({ status }: { status: string }) {
+  return <Chip label={status} />;
+}
