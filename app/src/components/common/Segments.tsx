@@ -64,15 +64,16 @@ export function FilterChips<Value extends string | number | undefined>({
   options,
   value,
   onChange,
-}: Props<Value>) {
+  wrap,
+}: Props<Value> & { wrap?: boolean }) {
   return (
     <ScrollView
-      horizontal
+      horizontal={!wrap}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.rail}
     >
-      <View role="radiogroup" aria-label={label} style={styles.chips}>
+      <View role="radiogroup" aria-label={label} style={[styles.chips, wrap && styles.wrapped]}>
         {options.map((option) => {
           const chosen = option.value === value;
           return (
@@ -126,6 +127,7 @@ const styles = StyleSheet.create({
   },
   rail: { flexGrow: 0 },
   chips: { flexDirection: 'row', gap: space.sm },
+  wrapped: { flexWrap: 'wrap', rowGap: 0 },
   chipTarget: { minHeight: sizes.target, justifyContent: 'center' },
   chip: {
     paddingHorizontal: space.md,
