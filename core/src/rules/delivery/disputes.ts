@@ -1,6 +1,6 @@
 import { type Paise, worth } from '../money';
 import type { Kilograms } from '../weight';
-import { type Credit, creditFor, type Sale, uncredited } from './credits';
+import { type Credit, creditFor, type Sale, totalOf, uncredited } from './credits';
 import type { SettledWeights } from './weights';
 
 export const DISPUTE_KINDS = ['quality', 'never_arrived'] as const;
@@ -68,7 +68,7 @@ export function remedyFor(ruling: Ruling, disputed: Disputed): Remedy {
   const { credit, cost } = redress(ruling, disputed);
   const goods = worth(disputed.weights.loaded_qty, disputed.sale.supplier_price);
   return {
-    credits: credit.taxable_amount ? [credit] : [],
+    credits: totalOf([credit]) ? [credit] : [],
     deduction: ruling.borne_by === 'supplier' ? Math.min(cost, goods) : 0,
   };
 }

@@ -1,0 +1,15 @@
+import type { Delivery } from '@/api/delivery';
+import { PurchaseSection, RefundSection } from './MoneySections';
+import { WeightsSection } from './WeightsSection';
+
+/** The weights, and whatever money the server lets this reader see. */
+export function SettlementSections({ delivery }: { delivery: Delivery }) {
+  const own = delivery.view !== 'staff';
+  return (
+    <>
+      {delivery.weights && <WeightsSection delivery={delivery} weights={delivery.weights} />}
+      {delivery.view !== 'supplier' && <RefundSection refund={delivery.refund} own={own} />}
+      {delivery.view !== 'buyer' && <PurchaseSection purchase={delivery.purchase} own={own} />}
+    </>
+  );
+}

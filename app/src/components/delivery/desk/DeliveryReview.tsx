@@ -1,0 +1,99 @@
+import { reference } from '@agri/core/rules/references';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type Delivery, useDelivery } from '@/api/delivery';
+import { Card, Chip, Loaded, Notice, StatTiles, SubmitButton, ValueRow } from '@/components/common';
+import { DeskDetail } from '@/components/ops';
+import { useFormats } from '@/hooks/useFormats';
+import { DisputeSection } from '../DisputeSection';
+import { LorriesSection } from '../LorriesSection';
+import { SettlementSections } from '../SettlementSections';
+import { BookingSheet } from './BookingSheet';
+import { FixWeightsSheet } from './FixWeightsSheet';
+import { CloseShortSheet, NeverArrivedSheet } from './GivingUpSheets';
+import { LorryControls } from './LorryControls';
+import { RulingSheet } from './RulingSheet';
+
+const DECISIONS = [
+  { action: 'dispute', label: 'delivery.neverArrived.action', look: 'danger', Sheet: NeverArrivedSheet },
+  { action: 'close_short', label: 'delivery.closeShort.action', look: 'danger', Sheet: CloseShortSheet },
+  { action: 'assign', label: 'delivery.booking.assign', look: 'filled', Sheet: BookingSheet },
+  { action: 'fix_weights', label: 'delivery.review.action', look: 'filled', Sheet: FixWeightsSheet },
+  { action: 'resolve', label: 'disputes.ruling.action', look: 'filled', Sheet: RulingSheet },
+] as const;
+
+function Journey({ delivery }: { delivery: Delivery }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { promised_date } = delivery;
+  return (
+    <>
+      <StatTiles
+        tiles={[
+          { value: formats.number(delivery.qty), label: t('delivery.desk.ordered') },
+          { value: formats.number(delivery.unassigned_qty), label: t('delivery.desk.unassigned') },
+          ...(promised_date
+            ? [{ value: formats.day(promised_date), label: t('delivery.desk.promisedBy') }]
+            : []),
+        ]}
+      />
+      <Card look="plain">
+        <ValueRow
+          label={t('delivery.desk.pickup')}
+          value={t('delivery.desk.address', { ...delivery.pickup })}
+        />
+        <ValueRow
+          label={t('delivery.desk.deliverTo')}
+          value={t('delivery.desk.address', { ...delivery.location })}
+        />
+      </Card>
+    </>
+  );
+}
+
+function Review({ delivery, evidence }: { delivery: Delivery; evidence?: ReactNode }) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState<(typeof DECISIONS)[number] | null>(null);
+  const { actions, supplier_name: supplier, buyer_name: buyer } = delivery;
+  const possible = DECISIONS.filter(({ action }) => actions[action]?.blocked === null);
+  const wait = delivery.late ? actions.close_short?.blocked : actions.resolve?.blocked;
+  const goods = t('common.goods', { id: delivery.commodity_id, grade: delivery.grade });
+  return (
+    <DeskDetail
+      title={t('delivery.desk.order', { order: reference('order', delivery.number) })}
+      subtitle={`${goods} · ${t('delivery.desk.parties', { supplier, buyer })}`}
+      chip={delivery.late && <Chip tone="error" icon="alarm-outline" label={t('delivery.lorry.late')} />}
+      footer={
+        possible.length > 0 &&
+        possible.map((decision) => (
+          <SubmitButton
+            key={decision.action}
+            grow={decision.look === 'filled'}
+            look={decision.look === 'danger' && !delivery.late ? 'quiet' : decision.look}
+            label={t(decision.label)}
+            onPress={() => setOpen(decision)}
+          />
+        ))
+      }
+    >
+      {!!wait && <Notice text={wait} />}
+      {delivery.dispute ? <DisputeSection delivery={delivery} /> : <Journey delivery={delivery} />}
+      {evidence}
+      <LorriesSection
+        delivery={delivery}
+        controlsFor={(lorry) => <LorryControls delivery={delivery} lorry={lorry} />}
+      />
+      <SettlementSections delivery={delivery} />
+      {open && <open.Sheet delivery={delivery} onClose={() => setOpen(null)} />}
+    </DeskDetail>
+  );
+}
+
+/** A paid order as staff work it, with every decision that is open to them. */
+export function DeliveryReview({ id, evidence }: { id: string; evidence?: ReactNode }) {
+  return (
+    <Loaded query={useDelivery(id)}>
+      {(delivery) => <Review delivery={delivery} evidence={evidence} />}
+    </Loaded>
+  );
+}
