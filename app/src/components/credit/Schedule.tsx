@@ -7,6 +7,7 @@ import { Hint, Icon, Row, Section, Stack, Text } from '@/components/common';
 import { colors, type Ink, radius, space } from '@/constants/theme';
 import { useFormats } from '@/hooks/useFormats';
 
+type Scheduled = Pick<Loan, 'schedule' | 'next_due' | 'as_of'>;
 type Instalment = Loan['schedule'][number];
 type State = 'paid' | 'overdue' | 'next' | 'upcoming';
 
@@ -17,13 +18,13 @@ const LOOKS: Record<State, { ink: Ink; numberInk: Ink; disc: string; row?: strin
   upcoming: { ink: 'secondary', numberInk: 'secondary', disc: colors.track },
 };
 
-function stateOf(row: Instalment, { next_due }: Loan): State {
+function stateOf(row: Instalment, { next_due }: Scheduled): State {
   if (row.settled_on) return 'paid';
   if (row.days_late) return 'overdue';
   return row.due_date === next_due?.due_date ? 'next' : 'upcoming';
 }
 
-function InstalmentRow({ row, loan }: { row: Instalment; loan: Loan }) {
+function InstalmentRow({ row, loan }: { row: Instalment; loan: Scheduled }) {
   const { t } = useTranslation();
   const { rupees, fullDay } = useFormats();
   const state = stateOf(row, loan);
@@ -68,7 +69,7 @@ function InstalmentRow({ row, loan }: { row: Instalment; loan: Loan }) {
   );
 }
 
-export function Schedule({ loan }: { loan: Loan }) {
+export function Schedule({ loan }: { loan: Scheduled }) {
   const { t } = useTranslation();
   if (!loan.schedule.length) return null;
   return (
