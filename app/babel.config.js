@@ -1,5 +1,9 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Rewrites Paper's imports so that only the components in use are bundled.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    // Rewrites Paper's imports so that only the components in use are bundled.
+    production: { plugins: ['react-native-paper/babel'] },
+    // Jest loads lazy screens and languages with `require`.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

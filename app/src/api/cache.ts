@@ -13,6 +13,9 @@ export const queryClient = new QueryClient({
   },
 });
 
+// The demo's controls still answer while they hold the rest of the server down.
+queryClient.setQueryDefaults(['GET /demo/faults' satisfies Call], { networkMode: 'always' });
+
 export function queryKeyOf(call: Call, request: unknown = {}, shape: 'answer' | 'pages' = 'answer') {
   return [call, request, shape] as const;
 }

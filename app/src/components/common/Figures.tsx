@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
 import { colors, type Ink, radius, space } from '@/constants/theme';
 import { Card } from './Card';
+import { Divider } from './Divider';
 import { Row, Stack } from './Layout';
 import { Hint, Text } from './Text';
 

@@ -1,7 +1,7 @@
-export { Divider } from 'react-native-paper';
 export { Button, IconButton, Link, SubmitButton } from './Button';
 export { Card } from './Card';
 export { Chip, Fact, PictureTag, Ribbon, VerifiedChip, VerifiedMark } from './Chip';
+export { Divider } from './Divider';
 export { Figure, ProgressBar, StatTiles, TotalRow, ValueRow } from './Figures';
 export { FileThumb } from './FileThumb';
 export { FlagGate } from './FlagGate';
