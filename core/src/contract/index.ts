@@ -12,6 +12,7 @@ import { marketEndpoints } from './market';
 import { notificationEndpoints } from './notifications';
 import { orderEndpoints } from './orders';
 import { privacyEndpoints } from './privacy';
+import { quoteEndpoints } from './quotes';
 import { receivableEndpoints } from './receivables';
 import { reportEndpoints } from './reports';
 import { requirementEndpoints } from './requirements';
@@ -38,6 +39,7 @@ export const contract = {
   ...marketEndpoints,
   ...orderEndpoints,
   ...requirementEndpoints,
+  ...quoteEndpoints,
   ...transferEndpoints,
   ...deliveryEndpoints,
   ...receivableEndpoints,

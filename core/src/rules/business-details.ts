@@ -42,7 +42,7 @@ export function detailRules({
 export const BANK_RULES = { bank_ifsc: ifscRule, bank_account: accountNumberRule };
 
 export function rolesProblem({ country, roles, no_gstin }: Declared): Problem | undefined {
-  if (!roles.length) return { problem: 'choose_one' };
+  if (!roles.length) return { problem: 'choose_some' };
   if (country !== INDIA) return roles.includes('supplier') ? { problem: 'overseas_buys_only' } : undefined;
   return no_gstin && roles.includes('buyer') ? { problem: 'buyer_needs_gstin' } : undefined;
 }

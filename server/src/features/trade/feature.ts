@@ -1,3 +1,17 @@
 import type { Feature } from '../../base/feature';
+import { tradeDeadlines } from './deadlines';
+import { tradeInvariants } from './invariants';
+import { orderRoutes } from './orders/routes';
+import { paymentSettled } from './payments/pay-order';
+import { quoteRoutes } from './quotes/routes';
+import { requirementRoutes } from './requirements/routes';
+import { tradeActions, tradeQueues } from './waiting';
 
-export const trade: Feature = {};
+export const trade: Feature = {
+  routes: [...orderRoutes, ...requirementRoutes, ...quoteRoutes],
+  jobs: tradeDeadlines,
+  settlements: { order_payment: paymentSettled },
+  openActions: tradeActions,
+  queues: tradeQueues,
+  invariants: tradeInvariants,
+};

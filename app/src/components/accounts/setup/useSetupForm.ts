@@ -63,7 +63,7 @@ export function useSetupForm(
     }),
     check: (values) => ({
       roles: rolesProblem(values),
-      commodity_ids: !values.commodity_ids.length && { problem: 'choose_one' },
+      commodity_ids: !values.commodity_ids.length && { problem: 'choose_some' },
       ...(givesAccount(values) && checkAccount(values)),
     }),
     onSubmit: async (values) => {

@@ -1,0 +1,69 @@
+import { INDIA, type Role } from '@agri/core/rules/businesses';
+import type { Place } from '@agri/core/rules/places';
+import { and, eq, or, type SQL } from 'drizzle-orm';
+import { alias, type PgColumn } from 'drizzle-orm/pg-core';
+import type { Actor } from '../../base/actor';
+import type { Context } from '../../base/context';
+import { refuse, refuseField } from '../../base/refusal';
+import { only } from '../../base/rows';
+import { type Business, businesses } from '../../base/tables/accounts';
+import { ownAddress } from '../lots/listing-terms';
+import { readSettings } from '../settings/store';
+
+export type Side = Role | 'staff';
+
+export const buyers = alias(businesses, 'buyer');
+export const suppliers = alias(businesses, 'supplier');
+
+export const partyColumns = {
+  buyer: { legal_name: buyers.legal_name, type: buyers.type, district: buyers.district },
+  supplier: { legal_name: suppliers.legal_name, type: suppliers.type, district: suppliers.district },
+};
+
+/** One record, if the actor is staff or a party to it. */
+export function visibleTo(
+  actor: Actor,
+  table: Record<'id' | 'buyer_id' | 'supplier_id', PgColumn>,
+  id: string,
+): SQL | undefined {
+  if (actor.user.staff) return eq(table.id, id);
+  const own = actor.business?.id ?? refuse('not_found');
+  return and(eq(table.id, id), or(eq(table.buyer_id, own), eq(table.supplier_id, own)));
+}
+
+export function sideOf(actor: Actor, record: { buyer_id: string }): Side {
+  if (actor.user.staff) return 'staff';
+  return record.buyer_id === actor.business?.id ? 'buyer' : 'supplier';
+}
+
+export function requireSide(side: Side, needed: Role): void {
+  if (side !== needed) refuse('other_side_only', { context: needed });
+}
+
+export async function readBusiness(ctx: Context, id: string): Promise<Business> {
+  return only(await ctx.db.select().from(businesses).where(eq(businesses.id, id)));
+}
+
+/** Neither self-dealing, nor trade with a party that is not verified or is leaving. */
+export function requireFitToTrade(buyer: Business, supplier: Business): void {
+  const share = (detail: 'id' | 'pan' | 'bank_account_digest') =>
+    buyer[detail] !== null && buyer[detail] === supplier[detail];
+  if (share('id') || share('pan') || share('bank_account_digest')) refuse('self_dealing');
+  if (
+    [buyer, supplier].some(
+      ({ status, deletion_requested_at }) => status !== 'verified' || deletion_requested_at,
+    )
+  )
+    refuse('party_not_trading');
+}
+
+/** The buyer's own address unless it names another. An overseas buyer takes delivery at one of the listed ports. */
+export async function deliveryPlace(ctx: Context, buyer: Business, given: Place | undefined): Promise<Place> {
+  if (buyer.country === INDIA) return given ?? ownAddress(buyer);
+  const { ports } = await readSettings(ctx);
+  if (!ports.length) refuse('no_ports');
+  return (
+    ports.find(({ line, pin }) => !given || (line === given.line && pin === given.pin)) ??
+    refuseField('location', 'not_a_choice')
+  );
+}
