@@ -1,1 +1,20 @@
-export const support = {};
+export const support = {
+  welcome: 'Ask about payments, HSN codes or e-invoices, in English or Hindi.',
+  chips: { payments: 'Payments', hsn: 'HSN codes', einvoice: 'E-invoice' },
+  senders: { user: 'You', bot: 'Agri Market bot', agent: 'Agri Market team' },
+  message: 'Your message',
+  thread: 'Messages',
+  raise: 'Raise a ticket',
+  needPerson: 'Need a person?',
+  subject: 'What do you need help with?',
+  aboutOrder: 'Our team will see the order that you came from.',
+  ticketOpen: 'Ticket {{ticket}} is open. Our team replies here.',
+  desk: {
+    stage: 'Stage',
+    stages: { waiting: 'To answer', answered: 'Answered', resolved: 'Resolved' },
+    resolve: 'Resolve',
+    resolveHint: 'The user is told, and can raise a new ticket.',
+    openOrder: 'Open the order',
+    openBusiness: 'Open the business',
+  },
+};

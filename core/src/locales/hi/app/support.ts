@@ -1,1 +1,20 @@
-export const support = {};
+export const support = {
+  welcome: 'भुगतान, HSN कोड या ई-इनवॉइस के बारे में हिन्दी या अंग्रेज़ी में पूछें।',
+  chips: { payments: 'भुगतान', hsn: 'HSN कोड', einvoice: 'ई-इनवॉइस' },
+  senders: { user: 'आप', bot: 'Agri Market बॉट', agent: 'Agri Market टीम' },
+  message: 'आपका संदेश',
+  thread: 'संदेश',
+  raise: 'टिकट बनाएँ',
+  needPerson: 'टीम से बात करनी है?',
+  subject: 'किस बारे में मदद चाहिए?',
+  aboutOrder: 'आप जिस ऑर्डर से आए हैं, वह हमारी टीम को दिखेगा।',
+  ticketOpen: 'टिकट {{ticket}} खुला है। हमारी टीम यहीं जवाब देगी।',
+  desk: {
+    stage: 'स्थिति',
+    stages: { waiting: 'जवाब देना है', answered: 'जवाब दिया', resolved: 'सुलझ गए' },
+    resolve: 'सुलझ गया',
+    resolveHint: 'पूछने वाले को बता दिया जाएगा। वे नया टिकट बना सकते हैं।',
+    openOrder: 'ऑर्डर खोलें',
+    openBusiness: 'व्यवसाय खोलें',
+  },
+};
