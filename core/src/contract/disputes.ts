@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { BEARERS, DISPUTE_KINDS, MAX_EVIDENCE_FILES, OUTCOMES } from '../rules/delivery/disputes';
 import { loadRule } from '../rules/delivery/lorries';
-import { GRADES } from '../rules/quality';
 import * as ask from './ask';
 import type { Endpoints } from './endpoint';
-import { order } from './orders';
+import { area, goods, order } from './orders';
 import * as tell from './tell';
 
 export const dispute = z.object({
@@ -33,12 +32,10 @@ export const queuedOrder = z.object({
   number: z.int(),
   buyer_name: z.string(),
   supplier_name: z.string(),
-  commodity_id: z.string(),
-  grade: z.enum(GRADES),
-  qty: tell.decimal,
+  ...goods,
   total_amount: tell.decimal,
-  pickup: tell.place,
-  location: tell.place,
+  pickup: area,
+  location: area,
   promised_date: tell.day.nullable(),
 });
 

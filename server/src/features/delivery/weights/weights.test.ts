@@ -36,8 +36,8 @@ test('short loading and transit loss are credited line by line, and each side se
     amount: '499065.00',
   });
   expect(await receivableOf(order)).toMatchObject({ amount: '499065.00' });
-  expect(JSON.stringify(bought)).not.toMatch(/4850\.00|purchase|margin|supplier_price/);
-  expect(JSON.stringify(sold)).not.toMatch(/"5000\.00|531300|refund|margin|buyer_price/);
+  expect(JSON.stringify(bought)).not.toMatch(/4850\.00|purchase|margin|supplier_price|"pin"/);
+  expect(JSON.stringify(sold)).not.toMatch(/"5000\.00|531300|refund|margin|buyer_price|"pin"/);
 
   expect(await booked(order, 'sales')).toBe(-49_082_000);
   expect(await booked(order, 'gst_output')).toBe(-2_454_100);
