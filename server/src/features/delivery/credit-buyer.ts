@@ -8,7 +8,7 @@ import { refundDraw } from '../credit/refund-draw';
 import { post } from '../ledger/post';
 import { recordRefund } from '../trade/orders/record-refund';
 import { startTransfer } from '../transfers/start-transfer';
-import { tellSide } from './tell-side';
+import { tellSide } from '../trade/orders/tell-side';
 
 /** The one way in which a buyer gets money back on a paid order: records each line, books it and sends it. */
 export async function creditBuyer(ctx: Context, order: Order, credits: Credit[]): Promise<void> {

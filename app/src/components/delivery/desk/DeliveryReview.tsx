@@ -22,7 +22,7 @@ const DECISIONS = [
   { action: 'resolve', label: 'disputes.ruling.action', look: 'filled', Sheet: RulingSheet },
 ] as const;
 
-function Journey({ delivery }: { delivery: Delivery }) {
+function Journey({ delivery }: { delivery: Extract<Delivery, { view: 'staff' }> }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const { promised_date } = delivery;
@@ -77,7 +77,8 @@ function Review({ delivery, evidence }: { delivery: Delivery; evidence?: ReactNo
       }
     >
       {!!wait && <Notice text={wait} />}
-      {delivery.dispute ? <DisputeSection delivery={delivery} /> : <Journey delivery={delivery} />}
+      <DisputeSection delivery={delivery} />
+      {delivery.view === 'staff' && !delivery.dispute && <Journey delivery={delivery} />}
       {evidence}
       <LorriesSection
         delivery={delivery}

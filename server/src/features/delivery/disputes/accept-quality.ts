@@ -5,7 +5,7 @@ import { deadline } from '../../../base/jobs';
 import { ensureClear, type Obstacle, obstacle } from '../../../base/refusal';
 import { type Order, orders } from '../../../base/tables/trade';
 import { lockOrder, type Side } from '../../trade/orders/find-order';
-import { tellSide } from '../tell-side';
+import { tellSide } from '../../trade/orders/tell-side';
 import { closeAsAccepted, dueDateFrom } from './close-order';
 
 export function whyNotJudgeQuality(order: Order, side: Side): Obstacle | null {

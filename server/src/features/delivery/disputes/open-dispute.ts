@@ -10,7 +10,7 @@ import { moveOrder } from '../../trade/orders/move-order';
 import { requireUploads } from '../../uploads/require-uploads';
 import { lorriesOf, UNDER_WAY } from '../delivery-facts';
 import { arrivedOf, callOffTheRest } from '../shipments/lorries';
-import { tellBothSides, tellSide } from '../tell-side';
+import { tellBothSides, tellSide } from '../../trade/orders/tell-side';
 import { whyNotJudgeQuality } from './accept-quality';
 
 /** A buyer disputes the quality of what was delivered. Staff dispute an order of which nothing arrived. */

@@ -6,7 +6,7 @@ import type { Context } from '../../../base/context';
 import { openReceivable, releaseFromDispute } from '../../receivables/follow-order';
 import { lockOrder } from '../../trade/orders/find-order';
 import { creditBuyer } from '../credit-buyer';
-import { tellBothSides } from '../tell-side';
+import { tellBothSides } from '../../trade/orders/tell-side';
 import { closeAsAccepted, closeAsRejected } from './close-order';
 import { amendDispute } from './dispute-rows';
 import { presentDispute } from './present-dispute';

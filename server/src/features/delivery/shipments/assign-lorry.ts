@@ -9,7 +9,7 @@ import { only } from '../../../base/rows';
 import { shipments } from '../../../base/tables/delivery';
 import { lockOrder } from '../../trade/orders/find-order';
 import { lorriesOf, UNDER_WAY } from '../delivery-facts';
-import { tellSide } from '../tell-side';
+import { tellSide } from '../../trade/orders/tell-side';
 import { checkBooking } from './check-booking';
 import { wordsFor } from './lorries';
 import { presentLorry } from './present-lorry';

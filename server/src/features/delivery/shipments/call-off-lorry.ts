@@ -2,7 +2,7 @@ import type { Actor } from '../../../base/actor';
 import { logEvent } from '../../../base/audit-log';
 import type { Context } from '../../../base/context';
 import { ensureClear } from '../../../base/refusal';
-import { tellBothSides } from '../tell-side';
+import { tellBothSides } from '../../trade/orders/tell-side';
 import { amendLorry, lockLorry, whyLorryIsNot, wordsFor } from './lorries';
 import { presentLorry } from './present-lorry';
 

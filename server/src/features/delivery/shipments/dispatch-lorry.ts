@@ -7,7 +7,7 @@ import type { Order } from '../../../base/tables/trade';
 import { post } from '../../ledger/post';
 import { moveOrder } from '../../trade/orders/move-order';
 import { requireUploads } from '../../uploads/require-uploads';
-import { tellSide } from '../tell-side';
+import { tellSide } from '../../trade/orders/tell-side';
 import { checkWeight } from './check-weight';
 import { amendLorry, lockLorry, whyLorryIsNot, wordsFor } from './lorries';
 import { presentLorry } from './present-lorry';

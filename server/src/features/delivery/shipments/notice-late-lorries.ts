@@ -3,7 +3,7 @@ import { deadline } from '../../../base/jobs';
 import { only } from '../../../base/rows';
 import { shipments } from '../../../base/tables/delivery';
 import { orders } from '../../../base/tables/trade';
-import { tellBothSides } from '../tell-side';
+import { tellBothSides } from '../../trade/orders/tell-side';
 import { amendLorry, stillToArrive, wordsFor } from './lorries';
 
 export const noticeLateLorries = deadline(

@@ -3,7 +3,7 @@ import type { Actor } from '../../../base/actor';
 import { logEvent } from '../../../base/audit-log';
 import type { Context } from '../../../base/context';
 import { ensureClear } from '../../../base/refusal';
-import { tellSide } from '../tell-side';
+import { tellSide } from '../../trade/orders/tell-side';
 import { checkBooking } from './check-booking';
 import { amendLorry, lockLorry, whyLorryIsNot, wordsFor } from './lorries';
 import { presentLorry } from './present-lorry';

@@ -5,7 +5,7 @@ import { logEvent } from '../../../base/audit-log';
 import type { Context } from '../../../base/context';
 import { ensureClear, refuse, refuseField } from '../../../base/refusal';
 import { requireUploads } from '../../uploads/require-uploads';
-import { tellSide } from '../tell-side';
+import { tellSide } from '../../trade/orders/tell-side';
 import { completeDelivery } from '../weights/complete-delivery';
 import { checkWeight } from './check-weight';
 import { amendLorry, arrivedOf, lockLorry, whyLorryIsNot, wordsFor } from './lorries';

@@ -9,7 +9,7 @@ import { openReceivable } from '../../receivables/follow-order';
 import { moveOrder } from '../../trade/orders/move-order';
 import { creditBuyer } from '../credit-buyer';
 import { termsOf } from '../delivery-facts';
-import { tellBothSides, tellSide } from '../tell-side';
+import { tellBothSides, tellSide } from '../../trade/orders/tell-side';
 import { weighOrder } from './weigh-order';
 
 /** Once nothing more is coming: settles the weight, opens the supplier's receivable and starts the quality check. */

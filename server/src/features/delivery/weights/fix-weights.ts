@@ -11,7 +11,7 @@ import { lockOrder } from '../../trade/orders/find-order';
 import { creditBuyer } from '../credit-buyer';
 import { lorriesOf, settlementOf } from '../delivery-facts';
 import { amendLorry, wordsFor } from '../shipments/lorries';
-import { tellBothSides } from '../tell-side';
+import { tellBothSides } from '../../trade/orders/tell-side';
 import { applyCorrections, type Corrections } from './apply-corrections';
 import { weighOrder } from './weigh-order';
 
