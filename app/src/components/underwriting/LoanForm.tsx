@@ -38,7 +38,10 @@ export function LoanForm({ offer, validUntil }: { offer: LoanOffer; validUntil?:
     rules: { amount: amountRule },
     check: ({ agreed }) => ({ agreed: !agreed && !offer.needs_review && t('underwriting.loan.mustRead') }),
     onSubmit: async ({ amount, months }) => {
-      if (!offer.needs_review) return setSheet('accept');
+      if (!offer.needs_review) {
+        setSheet('accept');
+        return;
+      }
       await askForReview.send({ body: { amount, months: Number(months) } });
       announce(t('underwriting.loan.asked'));
     },

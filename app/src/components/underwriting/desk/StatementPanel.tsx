@@ -70,9 +70,7 @@ function Figures({ statement }: { statement: Statement }) {
 
 export function StatementPanel({ statement, file }: { statement: Statement; file: StoredFile | null }) {
   const { t } = useTranslation();
-  const open = file && (
-    <Link label={t('underwriting.statement.open')} onPress={() => void showStoredFile(file)} />
-  );
+  const open = file && <Link label={t('underwriting.statement.open')} onPress={() => showStoredFile(file)} />;
   return (
     <Panel title={t('underwriting.statement.title')} aside={open}>
       {statement.readable ? (
