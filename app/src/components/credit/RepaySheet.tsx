@@ -36,7 +36,7 @@ function RepayForm({
   const [failed, setFailed] = useState(false);
   const sums = sumsOf(loan);
   const form = useForm({
-    initial: { amount: lakhGrouped(sums[start]), use: 'shorten' as 'shorten' | 'lower' },
+    initial: { amount: lakhGrouped(sums[start]), use: 'shorten' },
     rules: { amount: amountRule },
     onSubmit: async ({ amount, use }) => {
       const lower_instalment = use === 'lower' && preview.data?.can_lower_instalment;

@@ -1,7 +1,7 @@
 import { sum } from '../decimal';
 import { type BasisPoints, HUNDRED_PERCENT, type Paise } from '../money';
 import { replay } from './replay';
-import { type Agreement, type LoanTerms, termsOf } from './terms';
+import { type Agreement, termsOf } from './terms';
 
 const HALVINGS = 100;
 
@@ -19,7 +19,7 @@ export function aprOf(netPayout: Paise, payments: Paise[], periodsPerYear: numbe
 }
 
 /** What borrowing costs if every instalment is paid on its date. The fee is taken from the payout. */
-export function costOf(agreement: Agreement & { fee: Paise }, terms: LoanTerms = termsOf(agreement)) {
+export function costOf(agreement: Agreement & { fee: Paise }, terms = termsOf(agreement)) {
   const { schedule } = replay(terms, [], terms.disbursed_on);
   const payments = schedule.map((row) => row.amount);
   const net_payout = agreement.principal - agreement.fee;

@@ -136,7 +136,7 @@ export const credit = {
     onceRepaid: 'Ready once it is repaid in full',
     closingLetter: 'Closing letter (PDF)',
     statements: 'Statement of all draws and loans',
-    statementsHint: 'The last 12 months',
+    statementsHint: 'Any period, as PDF or CSV',
   },
   facts: {
     title: 'Key facts',

@@ -129,7 +129,7 @@ export const credit = {
     onceRepaid: 'पूरा चुकने पर मिलेगा',
     closingLetter: 'खाता बंद होने का पत्र (PDF)',
     statements: 'सभी उधार और लोन का स्टेटमेंट',
-    statementsHint: 'पिछले 12 महीने',
+    statementsHint: 'किसी भी अवधि का, PDF या CSV में',
   },
   facts: {
     title: 'मुख्य तथ्य',

@@ -3,7 +3,7 @@ import { dayOf } from '@agri/core/rules/dates';
 import type { Block, Paper } from '../../../base/pdf';
 import type { Business } from '../../../base/tables/accounts';
 import type { Loan } from '../../../base/tables/credit';
-import { formatsIn, say } from '../../../base/words';
+import { formatsIn, say, sayWithin } from '../../../base/words';
 import { keyFactsOf } from '../key-facts';
 import { referenceOf } from '../queries';
 import { columnsOf, partiesOf } from './parts';
@@ -11,26 +11,21 @@ import { columnsOf, partiesOf } from './parts';
 type Facts = ReturnType<typeof keyFactsOf>;
 
 function figures(language: Language, facts: Facts): Block {
+  const words = sayWithin(language, 'credit.facts');
   const { rupees, percent } = formatsIn(language);
   return {
     kind: 'rows',
     rows: [
-      [say(language, 'credit.facts.principal'), rupees(facts.principal)],
-      [say(language, 'credit.facts.fee'), rupees(facts.fee)],
-      [say(language, 'credit.facts.netPayout'), rupees(facts.net_payout)],
-      [
-        say(language, 'credit.facts.term'),
-        say(language, `credit.facts.terms.${facts.kind}`, { tenor: facts.tenor }),
-      ],
-      [
-        say(language, 'credit.facts.rate'),
-        say(language, 'credit.facts.perYear', { rate: facts.annual_rate_pct }),
-      ],
-      [say(language, 'credit.facts.apr'), percent(facts.apr_pct)],
-      [say(language, 'credit.facts.interest'), rupees(facts.total_interest)],
-      [say(language, 'credit.facts.totalCost'), rupees(facts.total_cost)],
+      [words('principal'), rupees(facts.principal)],
+      [words('fee'), rupees(facts.fee)],
+      [words('netPayout'), rupees(facts.net_payout)],
+      [words('term'), words(`terms.${facts.kind}`, { tenor: facts.tenor })],
+      [words('rate'), words('perYear', { rate: facts.annual_rate_pct })],
+      [words('apr'), percent(facts.apr_pct)],
+      [words('interest'), rupees(facts.total_interest)],
+      [words('totalCost'), rupees(facts.total_cost)],
     ],
-    total: [say(language, 'credit.facts.total'), rupees(facts.total_repayable)],
+    total: [words('total'), rupees(facts.total_repayable)],
   };
 }
 
@@ -50,18 +45,19 @@ function schedule(language: Language, facts: Facts): Block {
 /** The agreement: the key facts as they stood on the day of acceptance, in the language in which they were read. */
 export function keyFactsPaper(loan: Loan, borrower: Business): Paper {
   const { language } = loan;
+  const words = sayWithin(language, 'credit.facts');
   const facts = keyFactsOf({ ...loan, disbursed_on: dayOf(loan.accepted_at) });
   const conditions = [
-    say(language, 'credit.facts.counting'),
-    say(language, 'credit.facts.late', { rate: facts.late_rate_pct }),
-    say(language, 'credit.facts.prepayment'),
-    say(language, 'credit.facts.coolingOff', { until: facts.cooling_off_until }),
+    words('counting'),
+    words('late', { rate: facts.late_rate_pct }),
+    words('prepayment'),
+    words('coolingOff', { until: facts.cooling_off_until }),
     say(language, 'credit.complaints', { contact: facts.grievance_contact }),
-    say(language, 'credit.facts.accepted', { at: loan.accepted_at }),
+    words('accepted', { at: loan.accepted_at }),
   ];
   return {
-    title: say(language, 'credit.facts.title'),
-    subtitle: say(language, 'credit.facts.subtitle', {
+    title: words('title'),
+    subtitle: words('subtitle', {
       kind: say(language, `credit.kinds.${loan.kind}`),
       reference: referenceOf(loan),
       proposal: loan.proposal_number,
@@ -70,9 +66,9 @@ export function keyFactsPaper(loan: Loan, borrower: Business): Paper {
     blocks: [
       partiesOf(language, borrower, loan.lender),
       figures(language, facts),
-      { kind: 'heading', text: say(language, 'credit.facts.schedule') },
+      { kind: 'heading', text: words('schedule') },
       schedule(language, facts),
-      { kind: 'heading', text: say(language, 'credit.facts.conditions') },
+      { kind: 'heading', text: words('conditions') },
       ...conditions.map((text): Block => ({ kind: 'paragraph', text })),
     ],
   };
