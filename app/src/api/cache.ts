@@ -34,7 +34,7 @@ const CLOCK_TOLERANCE = 5000;
 let lastTold = 0;
 
 queryClient.getQueryCache().subscribe(({ query: { state } }) => {
-  const now: unknown = state.data?.now;
+  const now = (state.data as { now?: unknown } | undefined)?.now;
   if (typeof now !== 'string' || state.dataUpdatedAt <= lastTold) return;
   lastTold = state.dataUpdatedAt;
   const offset = Date.parse(now) - lastTold;

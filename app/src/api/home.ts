@@ -5,8 +5,11 @@ export const useHome = () => useAnswer('GET /home');
 export const useQueueCounts = () => useAnswer('GET /ops/queues');
 
 export function useIsDemo(): boolean {
-  return (
-    useQuery({ ...answerQuery('GET /health'), refetchInterval: false, staleTime: Infinity }).data?.demo ??
-    false
-  );
+  const health = useQuery({
+    ...answerQuery('GET /health'),
+    // Asked until it is answered, and not again.
+    refetchInterval: ({ state }) => (state.data ? false : 5000),
+    staleTime: Infinity,
+  });
+  return health.data?.demo ?? false;
 }

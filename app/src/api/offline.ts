@@ -15,7 +15,7 @@ export function watchConnection(): void {
   NetInfo.configure({
     reachabilityUrl: `${SERVER_ADDRESS}/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async ({ ok }) => ok,
+    reachabilityTest: ({ ok }) => Promise.resolve(ok),
     useNativeReachability: false,
   });
   NetInfo.addEventListener(({ isInternetReachable }) => {

@@ -72,7 +72,7 @@ export function useWrite<C extends Call>(
     send: (request: Request<C>): Promise<Answer<C>> => mutation.mutateAsync(request),
     /** For a lone button: a refusal goes to the snackbar. */
     fire: (request: Request<C>, onDone?: (answer: Answer<C>) => void): void =>
-      void mutation.mutateAsync(request).then(onDone, (error) => announce(refusalOf(error).message)),
+      void mutation.mutateAsync(request).then(onDone, (error: unknown) => announce(refusalOf(error).message)),
     busy: mutation.isPending || refreshing,
     refusal: mutation.error,
     reset: mutation.reset,

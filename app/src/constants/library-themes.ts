@@ -1,12 +1,11 @@
 import { DefaultTheme } from '@react-navigation/native';
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 import { colors, fonts } from './theme';
 
+/** Laid over Paper's default theme by `useTheme`: importing that theme by name would bundle all of Paper. */
 export const paperTheme = {
-  ...MD3LightTheme,
   fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: '400', letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
     primary: colors.action,
     primaryContainer: colors.actionTint,
     background: colors.page,

@@ -16,11 +16,17 @@ interface Session extends Omit<Me, 'now'> {
   switchRole: (role: Role) => void;
 }
 
+interface ChosenRole {
+  userId: string;
+  role: string;
+}
+
 const ROLE_KEY = 'role';
-const chosenRole = createStore<{ userId: string; role: string } | null>(null);
+const chosenRole = createStore<ChosenRole | null>(null);
 
 export async function restoreRole(): Promise<void> {
-  chosenRole.set(JSON.parse((await AsyncStorage.getItem(ROLE_KEY)) ?? 'null'));
+  const kept = await AsyncStorage.getItem(ROLE_KEY);
+  if (kept) chosenRole.set(JSON.parse(kept) as ChosenRole);
 }
 
 const SessionContext = createContext<Session | null>(null);

@@ -10,7 +10,7 @@ export function createStore<Value>(initial: Value) {
       value = next;
       listeners.forEach((listener) => listener());
     },
-    subscribe(listener: () => void) {
+    subscribe: (listener: () => void) => {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },

@@ -13,7 +13,7 @@ export async function postFile({ url, headers, file, onProgress }: FilePost) {
   return { status, body: data };
 }
 
-export async function handOver(content: ArrayBuffer, name: string, mimeType: string): Promise<void> {
+export function handOver(content: ArrayBuffer, name: string, mimeType: string): void {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
   link.download = name;

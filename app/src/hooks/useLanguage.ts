@@ -10,7 +10,8 @@ async function chooseLanguage(language: Language): Promise<void> {
     await showLanguage(language);
   } catch {
     // The web app fetches a language when it is first chosen.
-    return announce(i18n.t('common.unreachable'));
+    announce(i18n.t('common.unreachable'));
+    return;
   }
   await AsyncStorage.setItem(LANGUAGE_KEY, language);
   // Answers hold sentences in the language that they were asked in.

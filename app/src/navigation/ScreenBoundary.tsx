@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { Component, type ReactNode, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, Spinner } from '@/components/common';
@@ -15,7 +16,7 @@ export class ScreenBoundary extends Component<{ children: ReactNode }, { failed:
 
   private readonly retry = () => {
     // React remembers code that failed to load, so a browser has to start again.
-    reloadPage();
+    if (onlineManager.isOnline()) reloadPage();
     this.setState({ failed: false });
   };
 

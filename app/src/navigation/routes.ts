@@ -43,6 +43,8 @@ export function useAppNavigation() {
   return useNavigation<NativeStackNavigationProp<StackParams>>();
 }
 
-export function useParams<Name extends keyof (StackParams & TabParams)>(): (StackParams & TabParams)[Name] {
-  return useRoute<RouteProp<StackParams & TabParams, Name>>().params as (StackParams & TabParams)[Name];
+type AllParams = StackParams & TabParams;
+
+export function useParams<Name extends keyof AllParams>() {
+  return useRoute<RouteProp<AllParams, Name>>().params as AllParams[Name];
 }

@@ -9,7 +9,7 @@ export function useDraft<Values>(
 ) {
   const key = name && `draft:${name}`;
   const onFound = useEffectEvent((saved: string | null) => {
-    if (saved && !typed) restore(JSON.parse(saved));
+    if (saved && !typed) restore(JSON.parse(saved) as Values);
   });
   useEffect(() => {
     if (key) void AsyncStorage.getItem(key).then((saved) => onFound(saved));

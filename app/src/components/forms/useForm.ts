@@ -60,7 +60,7 @@ export function useForm<Values extends object>({
     const applying: Record<string, FieldRule<unknown> | undefined> =
       typeof rules === 'function' ? rules(values) : rules;
     for (const [path, rule] of Object.entries(applying)) {
-      const read = rule?.(getIn(values, path) ?? '');
+      const read = rule?.((getIn(values, path) ?? '') as string);
       if (read && 'problem' in read) found[path] = read;
     }
     for (const [path, waiting] of Object.entries(unfinished)) {
@@ -109,7 +109,9 @@ export function useForm<Values extends object>({
   const feedbackAt = (path: string) => ({
     error: errorAt(path),
     // Passing through an empty field is not yet a mistake.
-    onBlur: () => void (getIn(values, path) && formik.setFieldTouched(path)),
+    onBlur: () => {
+      if (getIn(values, path)) void formik.setFieldTouched(path);
+    },
   });
 
   function summary(): string | undefined {
@@ -130,7 +132,7 @@ export function useForm<Values extends object>({
     set,
     setAll: (changes: Partial<Values>) => void formik.setValues((current) => ({ ...current, ...changes })),
     field: <Name extends Path<Values>>(name: Name): Binding<ValueAt<Values, Name>> => ({
-      value: getIn(values, name) ?? '',
+      value: (getIn(values, name) ?? '') as ValueAt<Values, Name>,
       onChange: (value) => set(name, value),
       ...feedbackAt(name),
       part: (part) => feedbackAt(`${name}.${part}`),

@@ -29,7 +29,7 @@ export function useUploadQueue(onStored: (file: StoredFile) => void) {
         if (wanted) stored(file);
         finish(() => []);
       },
-      (error) => finish((upload) => [{ ...upload, failure: refusalOf(error).message }]),
+      (error: unknown) => finish((upload) => [{ ...upload, failure: refusalOf(error).message }]),
     );
     return () => {
       wanted = false;

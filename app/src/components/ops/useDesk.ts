@@ -1,4 +1,3 @@
-import type { Desk } from '@agri/core/rules/desks';
 import { useTranslation } from 'react-i18next';
 import { useWide } from '@/hooks/useWide';
 import { useAppNavigation, useParams } from '@/navigation/routes';
@@ -12,7 +11,7 @@ export function useDesk() {
   return {
     id,
     title: desk ? t(`shell.desks.${desk}`) : '',
-    open: (recordId: string | undefined, at: Desk | undefined = desk) =>
+    open: (recordId: string | undefined, at = desk) =>
       at === desk
         ? navigation.setParams({ id: recordId })
         : navigation.push('Console', { desk: at, id: recordId }),

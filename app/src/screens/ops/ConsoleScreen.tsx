@@ -1,3 +1,4 @@
+import { createElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -18,9 +19,9 @@ export default function ConsoleScreen() {
   const { queues, tools } = useOwnDesks();
   const asked = useParams<'Console'>()?.desk;
   const desk = [...queues, ...tools].find((own) => own === asked);
-  const Desk = desk && DESKS[desk];
+  const content = desk && createElement(DESKS[desk]);
 
-  if (Desk && !wide) return <Desk />;
+  if (content && !wide) return content;
   return (
     <SafeAreaView style={frame.fill}>
       <OfflineBanner />
@@ -34,11 +35,7 @@ export default function ConsoleScreen() {
           </View>
           <Stack grow style={styles.desk}>
             <ScreenBoundary key={desk}>
-              {Desk ? (
-                <Desk />
-              ) : (
-                <EmptyState icon="file-tray-full-outline" title={t('shell.console.chooseDesk')} />
-              )}
+              {content ?? <EmptyState icon="file-tray-full-outline" title={t('shell.console.chooseDesk')} />}
             </ScreenBoundary>
           </Stack>
         </Row>
