@@ -822,6 +822,7 @@ CREATE INDEX "orders_lot_id_index" ON "orders" USING btree ("lot_id");--> statem
 CREATE INDEX "orders_requirement_id_index" ON "orders" USING btree ("requirement_id");--> statement-breakpoint
 CREATE INDEX "orders_active_of_buyer" ON "orders" USING btree ("buyer_id","number") WHERE closed_at is null;--> statement-breakpoint
 CREATE INDEX "orders_active_of_supplier" ON "orders" USING btree ("supplier_id","number") WHERE closed_at is null;--> statement-breakpoint
+CREATE INDEX "orders_completed" ON "orders" USING btree ("commodity_id","quality_accepted_at","buyer_price","supplier_price") WHERE quality_accepted_at is not null;--> statement-breakpoint
 CREATE INDEX "orders_quoted" ON "orders" USING btree ("expires_at") WHERE status = 'quoted';--> statement-breakpoint
 CREATE INDEX "orders_under_way" ON "orders" USING btree ("promised_date","number") WHERE status in ('paid', 'dispatched');--> statement-breakpoint
 CREATE INDEX "orders_awaiting_quality" ON "orders" USING btree ("quality_due_at") WHERE status = 'delivered';--> statement-breakpoint
