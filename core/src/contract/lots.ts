@@ -179,11 +179,6 @@ export const lotEndpoints = {
     }),
     response: tell.page(ownLotRow),
   },
-  'GET /my-lots/summary': {
-    summary: 'What the supplier has on sale, and is owed',
-    access: 'business',
-    response: z.object({ live_lots: z.int(), qty_on_sale: tell.decimal, to_receive: tell.decimal }),
-  },
   'GET /lots/:id/stock-changes': {
     summary: 'Each change of the lot’s stock, newest first',
     access: 'business',

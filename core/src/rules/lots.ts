@@ -27,7 +27,10 @@ export function withinLimit(value: number, { min, max }: Omit<QualityLimit, 'tes
 }
 
 /** A quarter outside the commodity's usual band is more often a slip, such as a price per kg, than a price. */
-export function priceFarOff(price: Paise, usual: { price_low: Paise; price_high: Paise }) {
+export function priceFarOff(
+  price: Paise,
+  usual: { price_low: Paise; price_high: Paise },
+): 'low' | 'high' | null {
   if (4 * price < 3 * usual.price_low) return 'low';
   return 4 * price > 5 * usual.price_high ? 'high' : null;
 }

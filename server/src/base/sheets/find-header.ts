@@ -1,4 +1,4 @@
-import { latinDigits } from '@agri/core/rules/decimal';
+import { plainWords } from '../spelling';
 import type { Row } from './sheet';
 
 /** The header row is looked for among this many filled rows from the top. */
@@ -17,18 +17,9 @@ export interface Header<Column extends string> {
   known: number;
 }
 
-/**
- * The words of a heading or a name, without what varies between two people who type it: case, punctuation,
- * underscores, the nukta, and chandrabindu against anusvara.
- */
+/** The words of a heading or a name, which a program may have run together as in `ClosingBalance`. */
 export function wordsOf(text: string): string[] {
-  const plain = latinDigits(text.slice(0, LONGEST_NAME))
-    .normalize('NFKD')
-    .replace(/([a-z])([A-Z])/g, '$1 $2')
-    .toLowerCase()
-    .replace(/[\u093c\u200c\u200d]/g, '')
-    .replaceAll('\u0901', '\u0902');
-  return plain.match(/[\p{L}\p{M}]+|\d+/gu) ?? [];
+  return plainWords(text.slice(0, LONGEST_NAME).replace(/([a-z])([A-Z])/g, '$1 $2'));
 }
 
 export function headerOf<Column extends string>(row: Row, columnOf: ColumnOf<Column>): Header<Column> {

@@ -191,6 +191,9 @@ export const orders = pgTable(
     index('orders_active_of_supplier')
       .on(table.supplier_id, table.number)
       .where(sql`closed_at is null`),
+    index('orders_completed')
+      .on(table.commodity_id, table.quality_accepted_at, table.buyer_price, table.supplier_price)
+      .where(sql`quality_accepted_at is not null`),
     index('orders_quoted')
       .on(table.expires_at)
       .where(sql`status = 'quoted'`),

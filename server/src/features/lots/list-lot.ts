@@ -2,35 +2,61 @@ import type { Read } from '@agri/core/contract/index';
 import { buyerPriceFor } from '@agri/core/rules/pricing';
 import { type Member, requireRole } from '../../base/actor';
 import type { Context } from '../../base/context';
+import { refuse } from '../../base/refusal';
 import { only } from '../../base/rows';
-import { lots } from '../../base/tables/lots';
+import { type Lot, lots, stockChanges } from '../../base/tables/lots';
 import { holdCommodities, ownAddress, stockConfirmed } from './listing-terms';
 import { readOwnLot } from './own-lots';
 import { addProofs } from './proofs/add-proofs';
-import { recordStockChange } from './stock';
 
-export async function listLot(
+type Listing = Read<'POST /lots', 'body'>;
+
+/** Two statements, however many lots there are. */
+export async function listLots(
   ctx: Context,
   actor: Member,
-  { proofs, ...details }: Read<'POST /lots', 'body'>,
-) {
+  listings: Omit<Listing, 'proofs'>[],
+): Promise<Lot[]> {
   requireRole(actor, 'supplier');
-  const commodityOf = await holdCommodities(ctx, [details.commodity_id]);
-  const lot = only(
-    await ctx.db
-      .insert(lots)
-      .values({
-        ...details,
-        ...(await stockConfirmed(ctx)),
-        supplier_id: actor.business.id,
-        location: details.location ?? ownAddress(actor.business),
-        buyer_price: buyerPriceFor(details.ask_price, commodityOf(details.commodity_id).margin_pct),
-        listed_at: ctx.now,
-        created_at: ctx.now,
-      })
-      .returning(),
+  const { business } = actor;
+  if (business.deletion_requested_at) refuse('party_not_trading');
+  const commodityOf = await holdCommodities(
+    ctx,
+    listings.map(({ commodity_id }) => commodity_id),
   );
-  await recordStockChange(ctx, lot, { cause: 'listed', change: lot.qty_available });
+  const fresh = {
+    ...(await stockConfirmed(ctx)),
+    supplier_id: business.id,
+    listed_at: ctx.now,
+    created_at: ctx.now,
+  };
+  const listed = await ctx.db
+    .insert(lots)
+    .values(
+      listings.map((listing) => ({
+        ...listing,
+        ...fresh,
+        location: listing.location ?? ownAddress(business),
+        buyer_price: buyerPriceFor(listing.ask_price, commodityOf(listing.commodity_id).margin_pct),
+      })),
+    )
+    .returning();
+  await ctx.db
+    .insert(stockChanges)
+    .values(
+      listed.map(({ id, qty_available: qty }) => ({
+        lot_id: id,
+        cause: 'listed' as const,
+        change: qty,
+        qty_after: qty,
+        created_at: ctx.now,
+      })),
+    );
+  return listed;
+}
+
+export async function listLot(ctx: Context, actor: Member, { proofs, ...listing }: Listing) {
+  const lot = only(await listLots(ctx, actor, [listing]));
   await addProofs(ctx, actor, lot, proofs);
   return readOwnLot(ctx, actor, lot.id);
 }

@@ -1,4 +1,5 @@
 import { LANGUAGE_CODES } from '@agri/core/locales/languages';
+import { plainWords } from '../../base/spelling';
 import { say } from '../../base/words';
 import { namesOf } from '../catalogue/queries';
 
@@ -15,11 +16,7 @@ export const INTENTS = {
 type Intent = keyof typeof INTENTS;
 
 /** Lower-case words between single spaces, so that `includes` matches whole words only. */
-function spaced(text: string): string {
-  // People type Hindi with or without the nukta, and with either mark for a nasal.
-  const plain = text.normalize('NFKD').toLowerCase().replaceAll('\u093c', '').replaceAll('\u0901', '\u0902');
-  return ` ${(plain.match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).join(' ')} `;
-}
+const spaced = (text: string) => ` ${plainWords(text).join(' ')} `;
 
 const KEYWORDS = (Object.keys(INTENTS) as Intent[]).map((intent) => ({
   intent,

@@ -44,11 +44,17 @@ export async function readBusiness(ctx: Context, id: string): Promise<Business> 
   return only(await ctx.db.select().from(businesses).where(eq(businesses.id, id)));
 }
 
+type Identity = Pick<Business, 'id' | 'pan' | 'bank_account_digest'>;
+
+export function areRelated(one: Identity, other: Identity): boolean {
+  return (['id', 'pan', 'bank_account_digest'] as const).some(
+    (detail) => one[detail] !== null && one[detail] === other[detail],
+  );
+}
+
 /** Neither self-dealing, nor trade with a party that is not verified or is leaving. */
 export function requireFitToTrade(buyer: Business, supplier: Business): void {
-  const share = (detail: 'id' | 'pan' | 'bank_account_digest') =>
-    buyer[detail] !== null && buyer[detail] === supplier[detail];
-  if (share('id') || share('pan') || share('bank_account_digest')) refuse('self_dealing');
+  if (areRelated(buyer, supplier)) refuse('self_dealing');
   if (
     [buyer, supplier].some(
       ({ status, deletion_requested_at }) => status !== 'verified' || deletion_requested_at,

@@ -30,7 +30,7 @@ export async function requestOrder(
       .innerJoin(businesses, eq(businesses.id, lots.supplier_id))
       .innerJoin(commodities, eq(commodities.id, lots.commodity_id))
       .where(and(eq(lots.id, input.lot_id), ne(lots.status, 'draft')))
-      .for('key share', { of: lots }),
+      .for('share', { of: lots }),
   );
   if (lot.status === 'withdrawn') refuse('lot_off_market');
   requireFitToTrade(buyer, supplier);
