@@ -45,6 +45,7 @@ export function useAppNavigation() {
 
 type AllParams = StackParams & TabParams;
 
+// eslint-disable-next-line @typescript-eslint/no-unnecessary-type-parameters -- a screen names its own route
 export function useParams<Name extends keyof AllParams>() {
   return useRoute<RouteProp<AllParams, Name>>().params as AllParams[Name];
 }

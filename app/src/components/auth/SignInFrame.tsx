@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radius, space } from '@/constants/theme';
+import { colors, space } from '@/constants/theme';
 import { LanguageSwitch, Stack, Text } from '../common';
 import { BrandMark } from '../common/BrandMark';
+import { frame } from '../common/frame';
 
 export function SignInFrame({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
@@ -41,11 +42,6 @@ const styles = StyleSheet.create({
   panel: {
     flexGrow: 1,
     padding: space.xl,
-    backgroundColor: colors.page,
-    borderColor: colors.outline,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderTopLeftRadius: radius.lg,
-    borderTopRightRadius: radius.lg,
+    ...frame.panel,
   },
 });

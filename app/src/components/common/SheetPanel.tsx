@@ -87,12 +87,7 @@ const styles = StyleSheet.create({
   centred: { justifyContent: 'center', paddingBottom: 2 * space.lg },
   panel: {
     flexShrink: 1,
-    backgroundColor: colors.page,
-    borderColor: colors.outline,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderTopLeftRadius: radius.lg,
-    borderTopRightRadius: radius.lg,
+    ...frame.panel,
   },
   floating: { maxWidth: 520, borderBottomWidth: 1, borderRadius: radius.lg },
   title: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.md, paddingBottom: space.xs },
