@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ScoreGauge } from '@/components/charts/ScoreGauge';
 import { Card, Chip, Divider, Hint, ProgressBar, Row, Stack, Text } from '@/components/common';
-import { space, type Tone } from '@/constants/theme';
+import { sizes, type Tone } from '@/constants/theme';
 
 const TONES: Record<Band, Tone> = { A: 'success', B: 'success', C: 'waiting', D: 'error', E: 'error' };
 /** A factor with less than this share of its points is drawn in amber. */
@@ -30,7 +30,7 @@ export function ScoreDial(props: Pick<ComponentProps<typeof ScoreGauge>, 'score'
 export function FactorBars({ factors }: Pick<CreditScore, 'factors'>) {
   const { t } = useTranslation();
   return (
-    <Row wrap align="flex-end" style={styles.grid}>
+    <Row wrap gap="lg" align="flex-end">
       {factors.map(({ factor, points, most }) => (
         <Stack key={factor} gap="xs" style={styles.factor}>
           <Row spread gap="xs">
@@ -68,7 +68,7 @@ export function AdviceList<Item extends Advice>({
         <Fragment key={item.code}>
           {index > 0 && <Divider />}
           <Row gap="md">
-            {mark(item)}
+            <Row style={styles.mark}>{mark(item)}</Row>
             <Stack gap="none" grow>
               <Text bold>{item.title}</Text>
               {!!item.next_step && <Hint>{item.next_step}</Hint>}
@@ -81,6 +81,6 @@ export function AdviceList<Item extends Advice>({
 }
 
 const styles = StyleSheet.create({
-  grid: { columnGap: space.lg, rowGap: space.md },
+  mark: { minWidth: sizes.input, justifyContent: 'center' },
   factor: { flexBasis: 130, flexGrow: 1 },
 });

@@ -1,7 +1,7 @@
-import { addDays, momentOf } from '@agri/core/rules/dates';
+import { addDays, type Day, momentOf } from '@agri/core/rules/dates';
 import { OWING_STATUSES } from '@agri/core/rules/loans/states';
 import { DAYS_TO_SCORE } from '@agri/core/rules/score/score';
-import { and, eq, exists, gt, inArray, isNull, lt, notExists, or } from 'drizzle-orm';
+import { and, eq, exists, gt, inArray, isNull, lt, notExists, or, type SQL, sql } from 'drizzle-orm';
 import { type Context, reading } from '../../../base/context';
 import { deadline, type Job } from '../../../base/jobs';
 import { businesses } from '../../../base/tables/accounts';
@@ -13,28 +13,28 @@ import { scoreBusiness } from './score-business';
 const DAYS_BETWEEN_CHECKS = 28;
 
 function isDue({ db, today }: Context) {
-  const uncheckedFor = (days: number) =>
+  const uncheckedSince = (day: Day | SQL) =>
     notExists(
       db
         .select()
         .from(creditScores)
-        .where(
-          and(
-            eq(creditScores.business_id, businesses.id),
-            gt(creditScores.checked_on, addDays(today, -days)),
-          ),
-        ),
+        .where(and(eq(creditScores.business_id, businesses.id), gt(creditScores.checked_on, day))),
     );
-  const owes = exists(
-    db
-      .select()
-      .from(loans)
-      .where(and(eq(loans.business_id, businesses.id), inArray(loans.status, OWING_STATUSES))),
-  );
+  // A debt calls for a look every day, and one more after it is cleared.
+  const debtUnchecked = db
+    .select()
+    .from(loans)
+    .where(
+      and(
+        eq(loans.business_id, businesses.id),
+        inArray(loans.status, [...OWING_STATUSES, 'closed']),
+        uncheckedSince(sql`least(${loans.closed_on}, ${addDays(today, -1)})`),
+      ),
+    );
   return and(
     lt(businesses.verified_at, momentOf(addDays(today, 1 - DAYS_TO_SCORE))),
     isNull(businesses.deleted_at),
-    or(uncheckedFor(DAYS_BETWEEN_CHECKS), and(owes, uncheckedFor(1))),
+    or(uncheckedSince(addDays(today, -DAYS_BETWEEN_CHECKS)), exists(debtUnchecked)),
   );
 }
 

@@ -115,6 +115,9 @@ test('day’s end caps an overdue borrower once, and repaying lifts the cap but 
     params: { id: draw.id },
     body: { amount: draw.payoff_amount },
   });
+  await skipTo(stage, '2027-06-11');
+  expect(await stage.db.$count(notifications, eq(notifications.kind, 'score_rose'))).toBeGreaterThan(0);
+  expect((await storedFor(stage, buyer)).at(-1).score).toBeGreaterThan(649);
   const repaid = await scoreOf(buyer);
   expect(repaid.score).toBeGreaterThan(649);
   expect(repaid.score).toBeLessThan(before);
