@@ -23,8 +23,8 @@ function operationOf(method: string, path: string, endpoint: Endpoint) {
     security: signedIn ? [{ bearer: [] }] : [],
     requestParams: {
       path: paramsSchemaOf(path, endpoint),
-      query,
-      header: signedIn && method !== 'GET' ? writeHeaders : undefined,
+      ...(query && { query }),
+      ...(signedIn && method !== 'GET' && { header: writeHeaders }),
     },
     requestBody: body && {
       content:

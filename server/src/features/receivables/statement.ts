@@ -57,7 +57,7 @@ async function readAccount(ctx: Context, supplierId: string, { from, to, format 
     .having(sql`${owed} <> 0`)
     .orderBy(ledgerLines.value_date, sql`min(${ledgerLines.id})`)
     .limit(MAX_LINES[format] + 1);
-  if (entries.length > MAX_LINES[format]) refuseInput('statement_too_long', { max: MAX_LINES[format] * 100 });
+  if (entries.length > MAX_LINES[format]) refuseInput('period_too_long', { max: MAX_LINES[format] * 100 });
 
   let balance = opening;
   return {

@@ -12,7 +12,7 @@ export const payouts = {
     no_payout_yet: 'The advice is ready once the money has been paid.',
     no_supplier_debt: 'You owe nothing.',
     debt_repayment_waiting: 'A repayment is already waiting for the bank.',
-    statement_too_long: 'That period has more than {{max, number}} lines. Choose a shorter one.',
+    period_too_long: 'That period has more than {{max, number}} lines. Choose a shorter one.',
   },
   notices: {
     payout_sent: '{{amount, rupees}} for order {{order}} has been paid to your bank account.',

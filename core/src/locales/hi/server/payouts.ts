@@ -11,7 +11,7 @@ export const payouts = {
     no_payout_yet: 'भुगतान होने के बाद पर्ची मिलेगी।',
     no_supplier_debt: 'आप पर कुछ बकाया नहीं है।',
     debt_repayment_waiting: 'एक भुगतान पहले से बैंक की पुष्टि के इंतज़ार में है।',
-    statement_too_long: 'इस अवधि में {{max, number}} से ज़्यादा पंक्तियाँ हैं। छोटी अवधि चुनें।',
+    period_too_long: 'इस अवधि में {{max, number}} से ज़्यादा पंक्तियाँ हैं। छोटी अवधि चुनें।',
   },
   notices: {
     payout_sent: 'ऑर्डर {{order}} के {{amount, rupees}} आपके बैंक खाते में भेज दिए गए हैं।',
