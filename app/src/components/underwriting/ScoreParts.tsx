@@ -81,6 +81,6 @@ export function AdviceList<Item extends Advice>({
 }
 
 const styles = StyleSheet.create({
-  mark: { minWidth: sizes.input, justifyContent: 'center' },
+  mark: { minWidth: sizes.target, justifyContent: 'center' },
   factor: { flexBasis: 130, flexGrow: 1 },
 });
