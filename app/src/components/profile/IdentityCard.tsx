@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useBusiness, useSession } from '@/context/session';
-import { StatusChip } from '../accounts/StatusChip';
+import { BusinessStatusChip } from '../accounts/BusinessStatusChip';
 import { useBusinessWords } from '../accounts/useBusinessWords';
 import { Card, Divider, Hint, IconDisc, Row, Stack, Text, ValueRow } from '../common';
 
@@ -29,7 +29,7 @@ export function IdentityCard() {
           </Text>
           <Hint>{words.summary(business)}</Hint>
           <Row wrap>
-            <StatusChip status={business.status} />
+            <BusinessStatusChip status={business.status} />
             {business.status === 'verified' && (
               <Hint>{t('profile.since', { at: business.verified_at })}</Hint>
             )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useBankChanges, usePayoutHolds } from '@/api/accounts';
 import { BankChangeReview } from '@/components/accounts/desk/BankChangeReview';
 import { PayoutHold } from '@/components/accounts/desk/PayoutHold';
-import { StatusChip } from '@/components/accounts/StatusChip';
+import { BusinessStatusChip } from '@/components/accounts/BusinessStatusChip';
 import { useBusinessWords } from '@/components/accounts/useBusinessWords';
 import { Segments } from '@/components/common';
 import { QueueCard, QueueDesk, useDesk } from '@/components/ops';
@@ -52,7 +52,7 @@ export default function BankChangesDesk() {
           id={business.id}
           title={business.legal_name}
           since={business.payouts_held_at}
-          chip={<StatusChip status={business.status} />}
+          chip={<BusinessStatusChip status={business.status} />}
         />
       )}
       renderDetail={(id) => <PayoutHold id={id} />}

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { type SearchResult, useSearch } from '@/api/accounts';
 import { BusinessRecord } from '@/components/accounts/desk/BusinessRecord';
 import { OrderRecord } from '@/components/accounts/desk/OrderRecord';
-import { StatusChip } from '@/components/accounts/StatusChip';
+import { BusinessStatusChip } from '@/components/accounts/BusinessStatusChip';
 import { useBusinessWords } from '@/components/accounts/useBusinessWords';
 import { SearchField } from '@/components/common';
 import { QueueCard, QueueDesk, useDesk } from '@/components/ops';
-import { OrderStatusChip } from '@/components/accounts/desk/OrderStatusChip';
+import { StatusChip } from '@/components/orders/StatusChip';
 import { useSettled } from '@/hooks/useSettled';
 
 function Result({ found }: { found: SearchResult }) {
@@ -18,14 +18,14 @@ function Result({ found }: { found: SearchResult }) {
       id={found.id}
       title={reference('order', found.number)}
       subtitle={`${found.buyer_name} · ${found.supplier_name}`}
-      chip={<OrderStatusChip status={found.status} />}
+      chip={<StatusChip status={found.status} />}
     />
   ) : (
     <QueueCard
       id={found.id}
       title={found.legal_name}
       subtitle={words.summary(found)}
-      chip={<StatusChip status={found.status} />}
+      chip={<BusinessStatusChip status={found.status} />}
     />
   );
 }

@@ -1,3 +1,4 @@
 import type { Feature } from '../../base/feature';
+import { searchRoutes } from './routes';
 
-export const search: Feature = {};
+export const search: Feature = { routes: searchRoutes };

@@ -1,3 +1,4 @@
 import type { Feature } from '../../base/feature';
+import { suspensionRoutes } from './routes';
 
-export const suspension: Feature = {};
+export const suspension: Feature = { routes: suspensionRoutes };

@@ -4,7 +4,7 @@ import { useWrite } from '@/api/writes';
 import { useNow } from '@/hooks/useNow';
 import { Card, Loaded, Notice, Section, ValueRow } from '../../common';
 import { DeskDetail } from '../../ops';
-import { StatusChip } from '../StatusChip';
+import { BusinessStatusChip } from '../BusinessStatusChip';
 import { useBusinessWords } from '../useBusinessWords';
 import { RelatedBusinesses } from './BusinessFacts';
 import { Columns } from './Columns';
@@ -48,7 +48,7 @@ function Review({ change }: { change: BankChangeFile }) {
     <DeskDetail
       title={business.legal_name}
       subtitle={t('accounts.bankDesk.asked', { at: change.created_at, phone: business.phone })}
-      chip={<StatusChip status={business.status} />}
+      chip={<BusinessStatusChip status={business.status} />}
       footer={pending && verdict}
     >
       {pending && <Notice tone="neutral" text={t('accounts.bankDesk.held')} />}

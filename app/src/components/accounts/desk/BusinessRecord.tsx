@@ -7,8 +7,8 @@ import { useNow } from '@/hooks/useNow';
 import { useAppNavigation } from '@/navigation/routes';
 import { Card, Hint, Loaded, Notice, Row, Section, Stack, SubmitButton, Text } from '../../common';
 import { DeskDetail, useDesk } from '../../ops';
-import { OrderStatusChip } from './OrderStatusChip';
-import { StatusChip } from '../StatusChip';
+import { StatusChip } from '../../orders/StatusChip';
+import { BusinessStatusChip } from '../BusinessStatusChip';
 import { useBusinessWords } from '../useBusinessWords';
 import { BusinessFacts, RelatedBusinesses } from './BusinessFacts';
 import { ChangePhone } from './ChangePhone';
@@ -69,7 +69,7 @@ function LatestOrders({ id }: { id: string }) {
                   <Text
                     bold
                   >{`${reference('order', order.number)} · ${formats.rupees(order.total_amount)}`}</Text>
-                  <OrderStatusChip status={order.status} />
+                  <StatusChip status={order.status} />
                 </Row>
                 <Hint>
                   {t('accounts.search.goods', order)}
@@ -111,7 +111,7 @@ export function BusinessRecord({ id }: { id: string }) {
         <DeskDetail
           title={business.legal_name}
           subtitle={words.summary(business)}
-          chip={<StatusChip status={business.status} />}
+          chip={<BusinessStatusChip status={business.status} />}
           footer={
             <>
               <ChangePhone id={id} />

@@ -5,7 +5,7 @@ import { useFormats } from '@/hooks/useFormats';
 import { useAppNavigation } from '@/navigation/routes';
 import { Button, Card, IconRow, TotalRow } from '../../common';
 import { DeskDetail, useDesk } from '../../ops';
-import { OrderStatusChip } from './OrderStatusChip';
+import { StatusChip } from '../../orders/StatusChip';
 import { History } from './History';
 
 export function OrderRecord({ order }: { order: Extract<SearchResult, { kind: 'order' }> }) {
@@ -17,7 +17,7 @@ export function OrderRecord({ order }: { order: Extract<SearchResult, { kind: 'o
     <DeskDetail
       title={reference('order', order.number)}
       subtitle={`${t('accounts.search.goods', order)} · ${formats.fullDay(order.created_at)}`}
-      chip={<OrderStatusChip status={order.status} />}
+      chip={<StatusChip status={order.status} />}
       footer={
         <Button
           grow

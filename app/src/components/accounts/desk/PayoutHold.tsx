@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useBusinessFile } from '@/api/accounts';
 import { Loaded, Notice } from '../../common';
 import { DeskDetail } from '../../ops';
-import { StatusChip } from '../StatusChip';
+import { BusinessStatusChip } from '../BusinessStatusChip';
 import { BusinessFacts } from './BusinessFacts';
 import { Columns } from './Columns';
 import { DecisionButton } from './DecisionButton';
@@ -15,7 +15,7 @@ export function PayoutHold({ id }: { id: string }) {
       {(business) => (
         <DeskDetail
           title={business.legal_name}
-          chip={<StatusChip status={business.status} />}
+          chip={<BusinessStatusChip status={business.status} />}
           footer={
             business.payouts_held_at && <DecisionButton business={business} decision="release-payouts" />
           }

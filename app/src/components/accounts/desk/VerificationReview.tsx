@@ -3,7 +3,7 @@ import { type BusinessFile, useBusinessFile } from '@/api/accounts';
 import { useWrite } from '@/api/writes';
 import { Loaded, Notice } from '../../common';
 import { DeskDetail } from '../../ops';
-import { StatusChip } from '../StatusChip';
+import { BusinessStatusChip } from '../BusinessStatusChip';
 import { useBusinessWords } from '../useBusinessWords';
 import { BusinessFacts, RelatedBusinesses } from './BusinessFacts';
 import { Columns } from './Columns';
@@ -42,7 +42,7 @@ function Review({ business }: { business: BusinessFile }) {
     <DeskDetail
       title={business.legal_name}
       subtitle={`${words.summary(business)} · ${t('accounts.review.submitted', { at: business.submitted_at })}`}
-      chip={<StatusChip status={status} />}
+      chip={<BusinessStatusChip status={status} />}
       footer={pending && <Decision key={business.submitted_at} business={business} />}
     >
       {pending && !!verified_at && <Notice text={t('accounts.review.againNotice', { at: verified_at })} />}

@@ -1,5 +1,5 @@
 export const profile = {
-  since: 'Since {{at, month}}',
+  since: 'Since {{at, fullDay}}',
   businessHint: 'Name, tax details, address and roles',
   bank: {
     title: 'Bank details',

@@ -1,5 +1,5 @@
 export const profile = {
-  since: '{{at, month}} से',
+  since: '{{at, fullDay}} से',
   businessHint: 'नाम, टैक्स की जानकारी, पता और भूमिका',
   bank: {
     title: 'बैंक खाता',

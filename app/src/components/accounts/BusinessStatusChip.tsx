@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { OwnBusiness } from '@/context/session';
 import { Chip, VerifiedChip } from '../common';
 
-export function StatusChip({ status }: Pick<OwnBusiness, 'status'>) {
+export function BusinessStatusChip({ status }: Pick<OwnBusiness, 'status'>) {
   const { t } = useTranslation();
   if (status === 'verified') return <VerifiedChip />;
   return (

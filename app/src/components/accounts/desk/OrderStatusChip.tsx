@@ -1,5 +1,0 @@
-import { Chip } from '../../common';
-
-export function OrderStatusChip({ status }: { status: string }) {
-  return <Chip label={status} />;
-}

@@ -1,0 +1,37 @@
+import type { Read } from '@agri/core/contract/index';
+import type { Language } from '@agri/core/locales/languages';
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import type { Context } from '../../base/context';
+import { keyset } from '../../base/paging';
+import { businesses, users } from '../../base/tables/accounts';
+import { auditLog, auditReasons } from '../../base/tables/system';
+import { type Params, say } from '../../base/words';
+
+export async function readHistory(
+  ctx: Context,
+  language: Language,
+  subject: string,
+  query: Read<'GET /ops/history/:subject', 'query'>,
+) {
+  const paging = keyset(query, 'desc', auditLog.id);
+  const rows = await ctx.db
+    .select({
+      ...getTableColumns(auditLog),
+      reason: auditReasons.reason,
+      phone: users.phone,
+      business_name: businesses.legal_name,
+    })
+    .from(auditLog)
+    .leftJoin(auditReasons, eq(auditReasons.audit_id, auditLog.id))
+    .leftJoin(users, eq(users.id, auditLog.user_id))
+    .leftJoin(businesses, eq(businesses.id, users.business_id))
+    .where(and(eq(auditLog.subject_id, subject), paging.where))
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit);
+  const worded = rows.map((row) => ({
+    ...row,
+    text: say(language, `events.${row.event}`, row.details as Params),
+    staff_phone: row.business_name === null ? row.phone : null,
+  }));
+  return paging.pageOf(worded, (row) => [row.id]);
+}
