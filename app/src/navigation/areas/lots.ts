@@ -5,12 +5,14 @@ import type { Screens } from '../routes';
 declare module '../routes' {
   interface Routes {
     Lot: { id: string };
+    Prices: { id: string };
     LotForm: { id?: string; copyOf?: string } | undefined;
   }
 }
 
 export const lotScreens = {
   Lot: { path: 'lots/:id', component: LotScreen },
+  Prices: { path: 'prices/:id', component: lazy(() => import('@/screens/buyer/PricesScreen')) },
   LotForm: {
     path: 'lot-form',
     component: lazy(() => import('@/screens/supplier/LotFormScreen')),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useOrder } from '@/api/orders';
 import { Body, IconButton, Loaded, Page } from '@/components/common';
 import { DeliverySections } from '@/components/delivery/DeliverySections';
+import { ProofList } from '@/components/lots/ProofList';
 import { GoodsHeading } from '@/components/orders/GoodsHeading';
 import { OrderBar } from '@/components/orders/OrderBar';
 import { OrderOptions } from '@/components/orders/OrderOptions';
@@ -50,6 +51,9 @@ export default function OrderScreen() {
               <DeliverySections order={order} />
               {view === 'supplier' && !!order.delivered_at && <OrderReceivable orderId={id} />}
               <PriceSections order={order} />
+              {order.proofs.length > 0 && (
+                <ProofList proofs={order.proofs} commodityId={order.commodity_id} />
+              )}
               <Parties order={order} />
               <OrderOptions order={order} />
             </Body>
