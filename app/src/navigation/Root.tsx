@@ -49,11 +49,10 @@ function Navigator({ base, children }: { base: keyof StackParams; children: Reac
     >
       <DemoBand>
         <Screens.Navigator
-          initialRouteName={base}
           screenOptions={{ headerShown: false }}
           screenLayout={(screen) => <ScreenBoundary>{screen.children}</ScreenBoundary>}
         >
-          {/* A user who gains a business leaves Business Setup behind. */}
+          {/* A user who gains a business falls back to the first screen. An initialRouteName would stay as first set. */}
           <Screens.Group navigationKey={base}>{children}</Screens.Group>
         </Screens.Navigator>
       </DemoBand>
