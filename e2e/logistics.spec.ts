@@ -1,5 +1,6 @@
 import { expect, expectAccessible, test } from './harness';
-import { assignLorry, button, openAtDesk, submit } from './steps/delivery';
+import { button, confirm } from './steps/controls';
+import { assignLorry, openAtDesk } from './steps/delivery';
 
 test('staff clear the logistics desk: a late lorry, a doubtful weight, and two orders that fall short', async ({
   signIn,
@@ -15,13 +16,13 @@ test('staff clear the logistics desk: a late lorry, a doubtful weight, and two o
   await assignLorry(staff, 'RJ 21 GB 4172', '240');
   await expectAccessible(staff);
   await button(staff, 'Call off').click();
-  await submit(staff, 'Call off');
+  await confirm(staff, 'Call off');
   await button(staff, 'Never arrived').click();
   await sheet.getByRole('textbox').fill('The supplier’s store was flooded.');
-  await submit(staff, 'Report as never arrived');
+  await confirm(staff, 'Report as never arrived');
   await button(staff, 'Resolve').click();
   await sheet.getByRole('textbox').fill('Nothing was loaded.');
-  await submit(staff, /Resolve and refund ₹16,09,776/);
+  await confirm(staff, /Resolve and refund ₹16,09,776/);
   await expect(staff.getByText('Sent to bank')).toBeVisible();
 
   await staff.getByRole('navigation').getByRole('button', { name: 'Logistics' }).click();
@@ -31,7 +32,7 @@ test('staff clear the logistics desk: a late lorry, a doubtful weight, and two o
   await sheet
     .getByLabel('ETA', { exact: true })
     .fill(new Date(Date.parse(missed) + 2 * 86_400_000).toISOString().slice(0, 10));
-  await submit(staff, 'Save');
+  await confirm(staff, 'Save');
   await expect(staff.getByText(/First due/)).toBeVisible();
   await expect(staff.getByRole('button', { name: /Wheat/ })).toBeHidden();
 
@@ -39,13 +40,13 @@ test('staff clear the logistics desk: a late lorry, a doubtful weight, and two o
   await button(staff, 'Close short').click();
   await expect(sheet.getByText('Not delivered, 40 qtl')).toBeVisible();
   await sheet.getByRole('textbox').fill('The supplier has no more.');
-  await submit(staff, /Close and refund ₹5,86,530/);
+  await confirm(staff, /Close and refund ₹5,86,530/);
 
   await open('Weights', /Soybean/);
   await button(staff, 'Fix weights').click();
   await sheet.getByRole('textbox', { name: 'Received' }).fill('178.3');
   await expect(sheet.getByText('Transit loss, 1.7 qtl')).toBeVisible();
   await sheet.getByRole('textbox', { name: 'What the slips show' }).fill('The slip reads 17,830 kg.');
-  await submit(staff, /Settle and refund ₹9,929.96/);
+  await confirm(staff, /Settle and refund ₹9,929.96/);
   await expect(staff.getByText('No weights to review')).toBeVisible();
 });

@@ -1,13 +1,6 @@
 import type { Page } from '@playwright/test';
 import { attach, expect, photo } from '../harness';
-
-export const button = (within, name: string | RegExp) => within.getByRole('button', { name, exact: true });
-
-/** Presses a sheet's button, and waits for the server to take it. */
-export async function submit(page: Page, name: string | RegExp) {
-  await button(page.getByRole('dialog'), name).click();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
+import { button, confirm } from './controls';
 
 export async function openAtDesk(staff: Page, desk: string, record: string | RegExp) {
   await staff.getByRole('navigation').getByRole('button', { name: desk }).click();
@@ -24,19 +17,19 @@ export async function assignLorry(staff: Page, plate: string, quintals: string) 
   const loadsOn = await sheet.getByLabel('Loading date').inputValue();
   const twoDaysOn = new Date(Date.parse(loadsOn) + 2 * 86_400_000).toISOString().slice(0, 10);
   await sheet.getByLabel('ETA', { exact: true }).fill(twoDaysOn);
-  await submit(staff, 'Assign');
+  await confirm(staff, 'Assign');
   await expect(staff.getByText(plate)).toBeVisible();
 }
 
 /** From the order's screen. `plate` is needed only where several lorries wait. */
-async function weigh(page: Page, [action, field, confirm]: string[], quintals: string, plate?: string) {
+async function weigh(page: Page, [action, field, confirmation]: string[], quintals: string, plate?: string) {
   await button(page, action).click();
   const sheet = page.getByRole('dialog');
   if (plate) await sheet.getByRole('button', { name: plate }).click();
   await sheet.getByRole('textbox', { name: field }).fill(quintals);
   await attach(button(sheet, 'File'), photo());
   await expect(button(sheet, 'Open attachment 1')).toBeVisible();
-  await submit(page, confirm);
+  await confirm(page, confirmation);
 }
 
 export const dispatchLorry = (supplier: Page, quintals: string, plate?: string) =>
@@ -47,6 +40,12 @@ export const receiveLorry = (buyer: Page, quintals: string, plate?: string) =>
 
 export async function acceptQuality(buyer: Page) {
   await button(buyer, 'Accept quality').click();
-  await submit(buyer, 'Yes, accept');
+  await confirm(buyer, 'Yes, accept');
   await expect(button(buyer, 'Accept quality')).toBeHidden();
+}
+
+export async function payInFull(buyer: Page) {
+  await button(buyer, 'Pay').click();
+  await button(buyer, /^Pay ₹/).click();
+  await expect(buyer.getByText('We are booking a lorry.')).toBeVisible();
 }

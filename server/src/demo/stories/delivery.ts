@@ -4,6 +4,7 @@ import { QUINTAL } from '@agri/core/rules/weight';
 import type { CastName } from '../cast';
 import { assignLorry, deliveredOrder, deliverOrder, dispatchLorry, receiveLorry } from '../steps/delivery';
 import { uploadPaper, uploadPhoto } from '../steps/files';
+import { listLot, proveLot } from '../steps/lots';
 import { paidOrder } from '../steps/trade';
 import type { DemoStage, Story } from '../story';
 
@@ -184,7 +185,13 @@ const weightReview: Story = async function* (stage) {
 const openDispute: Story = async function* (stage) {
   yield stage.daysAgo(3);
   const deal = dealOf(stage, ['buyer', 'supplier', 'tur', 100, 7700]);
-  const { id } = await deliveredOrder(stage, deal);
+  const lot = await listLot(deal.supplier, {
+    commodity_id: 'tur',
+    qty_available: deal.qty,
+    ask_price: deal.price,
+  });
+  await proveLot(stage, deal.supplier, lot);
+  const { id } = await deliveredOrder(stage, { ...deal, lot });
   yield stage.hoursAgo(20);
   await deal.buyer.call('POST /orders/:id/dispute', {
     params: { id },

@@ -1,5 +1,5 @@
 import { reference } from '@agri/core/rules/references';
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Delivery, useDelivery } from '@/api/delivery';
 import { Card, Chip, Loaded, Notice, StatTiles, SubmitButton, ValueRow } from '@/components/common';
@@ -11,6 +11,7 @@ import { SettlementSections } from '../SettlementSections';
 import { BookingSheet } from './BookingSheet';
 import { FixWeightsSheet } from './FixWeightsSheet';
 import { CloseShortSheet, NeverArrivedSheet } from './GivingUpSheets';
+import { ListedProofs } from './ListedProofs';
 import { LorryControls } from './LorryControls';
 import { RulingSheet } from './RulingSheet';
 
@@ -51,7 +52,7 @@ function Journey({ delivery }: { delivery: Extract<Delivery, { view: 'staff' }> 
   );
 }
 
-function Review({ delivery, evidence }: { delivery: Delivery; evidence?: ReactNode }) {
+function Review({ delivery }: { delivery: Delivery }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState<(typeof DECISIONS)[number] | null>(null);
   const { actions, supplier_name: supplier, buyer_name: buyer } = delivery;
@@ -69,7 +70,7 @@ function Review({ delivery, evidence }: { delivery: Delivery; evidence?: ReactNo
           <SubmitButton
             key={decision.action}
             grow={decision.look === 'filled'}
-            look={decision.look === 'danger' && !delivery.late ? 'quiet' : decision.look}
+            look={decision.look}
             label={t(decision.label)}
             onPress={() => setOpen(decision)}
           />
@@ -79,7 +80,7 @@ function Review({ delivery, evidence }: { delivery: Delivery; evidence?: ReactNo
       {!!wait && <Notice text={wait} />}
       <DisputeSection delivery={delivery} />
       {delivery.view === 'staff' && !delivery.dispute && <Journey delivery={delivery} />}
-      {evidence}
+      {delivery.dispute?.kind === 'quality' && <ListedProofs orderId={delivery.id} />}
       <LorriesSection
         delivery={delivery}
         controlsFor={(lorry) => <LorryControls delivery={delivery} lorry={lorry} />}
@@ -91,10 +92,6 @@ function Review({ delivery, evidence }: { delivery: Delivery; evidence?: ReactNo
 }
 
 /** A paid order as staff work it, with every decision that is open to them. */
-export function DeliveryReview({ id, evidence }: { id: string; evidence?: ReactNode }) {
-  return (
-    <Loaded query={useDelivery(id)}>
-      {(delivery) => <Review delivery={delivery} evidence={evidence} />}
-    </Loaded>
-  );
+export function DeliveryReview({ id }: { id: string }) {
+  return <Loaded query={useDelivery(id)}>{(delivery) => <Review delivery={delivery} />}</Loaded>;
 }

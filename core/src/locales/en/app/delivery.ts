@@ -83,7 +83,7 @@ export const delivery = {
     states: { held: 'On hold', sending: 'On its way', sent: 'Sent to bank', off_credit: 'Repays credit' },
   },
   purchase: {
-    title: 'Your payment',
+    title: 'Settlement',
     ofSupplier: 'Supplier’s payment',
     goods: 'Goods, {{qty, number}} × {{price, rupees}}',
     deduction: 'Quality deduction',

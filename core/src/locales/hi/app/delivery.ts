@@ -82,7 +82,7 @@ export const delivery = {
     states: { held: 'रुकी है', sending: 'भेजी जा रही है', sent: 'बैंक में भेजी', off_credit: 'उधार में जमा' },
   },
   purchase: {
-    title: 'आपका भुगतान',
+    title: 'हिसाब',
     ofSupplier: 'विक्रेता का भुगतान',
     goods: 'माल, {{qty, number}} × {{price, rupees}}',
     deduction: 'गुणवत्ता की कटौती',
