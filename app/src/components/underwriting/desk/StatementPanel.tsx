@@ -39,7 +39,7 @@ function Figures({ statement }: { statement: Statement }) {
         format={(paise) => (paise / LAKH).toFixed(1)}
         formatInFull={formats.rupees}
         caption={t('underwriting.statement.period', { to: statement.last_date })}
-        height={130}
+        height={220}
       />
       {(['total_credits', 'total_debits', 'average_balance', 'closing_balance'] as const).map((name) => {
         const figure = statement[name];

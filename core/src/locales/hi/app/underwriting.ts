@@ -50,7 +50,7 @@ export const underwriting = {
     below_one: 'बैंड {{band}} से {{count}} अंक कम',
     below_other: 'बैंड {{band}} से {{count}} अंक कम',
     topBand: 'आप सबसे ऊँचे बैंड में हैं',
-    notBureau: 'यह Agri Market का स्कोर है, क्रेडिट ब्यूरो का नहीं।',
+    notBureau: 'यह एग्री मार्केट का स्कोर है, क्रेडिट ब्यूरो का नहीं।',
     toGetOne: 'स्कोर पाने के लिए',
     points: 'आपके अंक',
     sum: '{{base}} शुरुआती + {{earned}} कमाए',

@@ -158,7 +158,7 @@ export const underwriting = {
     nextStep: 'अगला कदम',
     missed: onScreen.score.missed,
     history: onScreen.score.history,
-    version: 'Agri Market स्कोर, नियमों का संस्करण {{rule_version}}',
+    version: 'एग्री मार्केट स्कोर, नियमों का संस्करण {{rule_version}}',
     notBureau: `${onScreen.score.notBureau} ${onScreen.score.howNotes}`,
   },
 };
