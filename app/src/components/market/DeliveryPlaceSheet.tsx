@@ -11,6 +11,13 @@ interface Props {
   onClose: () => void;
 }
 
+/** Where the server delivers unless told otherwise. */
+export function useUsualPlace(): Place | undefined {
+  const business = useBusiness();
+  const ports = usePorts(business.country !== INDIA).data?.items;
+  return toPlace(placeOfBusiness(business)) ?? ports?.[0];
+}
+
 /** An address in India, or for an overseas buyer one of the listed ports. */
 export function DeliveryPlaceSheet({ place, onChoose, onClose }: Props) {
   const { t } = useTranslation();

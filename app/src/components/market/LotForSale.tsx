@@ -1,4 +1,3 @@
-import { INDIA } from '@agri/core/rules/businesses';
 import { hundredths, shortDecimal } from '@agri/core/rules/decimal';
 import { bulkQuantityRule, priceRule } from '@agri/core/rules/fields';
 import type { Place } from '@agri/core/rules/places';
@@ -7,14 +6,14 @@ import { MIN_ORDER } from '@agri/core/rules/weight';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LotDetail } from '@/api/market';
-import { usePorts, useRequestOrder } from '@/api/orders';
-import { useBusiness, useIfVerified } from '@/context/session';
+import { useRequestOrder } from '@/api/orders';
+import { useIfVerified } from '@/context/session';
 import { useFormats } from '@/hooks/useFormats';
 import { useAppNavigation } from '@/navigation/routes';
 import { Body, Card, Link, Notice, Row, StickyBar, SubmitButton, Text, ValueRow } from '../common';
 import { Checkbox, optional, readWith, RupeesField, StepperField, useForm } from '../forms';
 import { BillLines } from '../orders/PriceLines';
-import { DeliveryPlaceSheet } from './DeliveryPlaceSheet';
+import { DeliveryPlaceSheet, useUsualPlace } from './DeliveryPlaceSheet';
 import { LotFacts, LotPicture } from './LotFacts';
 
 const USUAL_ORDER = 5 * MIN_ORDER;
@@ -30,11 +29,10 @@ export function LotForSale({ lot, place, onPlace }: Props) {
   const { t } = useTranslation();
   const { rupees } = useFormats();
   const navigation = useAppNavigation();
-  const business = useBusiness();
   const ifVerified = useIfVerified();
   const request = useRequestOrder();
   const [moving, setMoving] = useState(false);
-  const firstPort = usePorts(business.country !== INDIA).data?.items[0];
+  const usualPlace = useUsualPlace();
   const available = hundredths(lot.qty_available);
   const listed = hundredths(lot.buyer_price);
 
@@ -105,7 +103,7 @@ export function LotForSale({ lot, place, onPlace }: Props) {
             <Card look="plain">
               <Row spread>
                 <Text bold grow>
-                  {t('market.deliveredTo', { district: (place ?? firstPort ?? business).district })}
+                  {t('market.deliveredTo', { district: (place ?? usualPlace)?.district })}
                 </Text>
                 <Link label={t('common.change')} onPress={() => setMoving(true)} />
               </Row>
@@ -130,7 +128,7 @@ export function LotForSale({ lot, place, onPlace }: Props) {
         />
       </StickyBar>
       {moving && (
-        <DeliveryPlaceSheet place={place ?? firstPort} onChoose={onPlace} onClose={() => setMoving(false)} />
+        <DeliveryPlaceSheet place={place ?? usualPlace} onChoose={onPlace} onClose={() => setMoving(false)} />
       )}
     </>
   );
