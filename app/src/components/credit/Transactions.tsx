@@ -29,7 +29,9 @@ export function Transactions({ transactions, actionFor }: Props) {
                 <Hint>
                   {[
                     fullDay(entry.value_on),
-                    ...partsOf(entry).map((part) => `${t(`credit.split.${part}`)} ${rupees(entry[part])}`),
+                    ...partsOf(entry).map(
+                      (part) => `${t(`credit.split.${part}`)}\u00a0${rupees(entry[part])}`,
+                    ),
                   ].join(' · ')}
                 </Hint>
                 {entry.reversed && <Hint ink="error">{t('credit.loan.reversed')}</Hint>}

@@ -110,6 +110,7 @@ export function WorkingCapitalChoice({ orderId, selected, onSelect, ...terms }: 
             onPress={onSelect}
           >
             <WhyNot option={option} />
+            {selected && !option.blocked && <Hint>{t('credit.choice.readBelow')}</Hint>}
           </RadioCard>
           {selected && !option.blocked && <Terms option={option} {...terms} />}
         </>

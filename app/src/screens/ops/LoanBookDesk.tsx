@@ -11,7 +11,7 @@ export default function LoanBookDesk() {
     return <AccountsQueue view={view === 'summary' ? 'owing' : view} {...filter} />;
   return (
     <DeskPage>
-      <Body>
+      <Body wide>
         {filter.header}
         <Exposure />
       </Body>

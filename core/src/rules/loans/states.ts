@@ -11,11 +11,9 @@ export const UNSETTLED_STATUSES: LoanStatus[] = ['paying_out', ...OWING_STATUSES
 export const SETTLED_STATUSES: LoanStatus[] = ['closed', 'cancelled'];
 
 export const LINE_STATUSES = ['applied', 'approved', 'declined'] as const;
-export type LineStatus = (typeof LINE_STATUSES)[number];
 
 /** Where a payment came from: the borrower, a refund on the order, or money that the platform owed the borrower. */
 export const PAYMENT_SOURCES = ['repayment', 'refund', 'set_off'] as const;
-export type PaymentSource = (typeof PAYMENT_SOURCES)[number];
 
 export const ENTRY_KINDS = ['lent', ...PAYMENT_SOURCES, 'waiver', 'handed_back'] as const;
 

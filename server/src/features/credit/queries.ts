@@ -11,7 +11,7 @@ import { only } from '../../base/rows';
 import { type Loan, type LoanEventRow, loanEvents, loans } from '../../base/tables/credit';
 import { lockBorrower } from './lock-borrower';
 
-export type DatedEvent = LoanEventRow & LoanEvent;
+type DatedEvent = LoanEventRow & LoanEvent;
 
 /** A loan with all that ever happened to it, and where that leaves it today. */
 export interface Replayed {

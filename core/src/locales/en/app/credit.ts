@@ -135,8 +135,8 @@ export const credit = {
     statementCsv: 'Statement (CSV)',
     onceRepaid: 'Ready once it is repaid in full',
     closingLetter: 'Closing letter (PDF)',
-    statements: 'Statement of all draws and loans',
-    statementsHint: 'Any period, as PDF or CSV',
+    statements: 'Credit statement',
+    statementsHint: 'All draws and loans, as PDF or CSV',
   },
   facts: {
     title: 'Key facts',
@@ -153,7 +153,8 @@ export const credit = {
     lateChargeRate: '{{rate, percent}} a year on what is overdue',
     prepayment: 'Paying early',
     free: 'Free',
-    coolingOff: 'Until {{until, fullDay}} you can leave by paying the principal and the interest so far.',
+    coolingOff:
+      'Until {{until, fullDay}} you can leave by paying the principal and the interest so far. Any fee is not returned.',
     parties: 'Lender: {{lender}}. Proposal {{proposal}}. Complaints: {{contact}}',
   },
   choice: {
@@ -164,6 +165,7 @@ export const credit = {
     freeUp: 'Repay to free up limit',
     apply: 'Apply for working capital',
     repayOverdue: 'Repay what is overdue',
+    readBelow: 'To pay, choose a term and accept the key facts below.',
     tenor: 'Repay in',
     days: '{{days}} days',
     cost: '{{amount, rupees}} interest',

@@ -146,7 +146,7 @@ export const credit = {
     lateChargeRate: 'बकाया पर {{rate, percent}} सालाना',
     prepayment: 'पहले चुकाना',
     free: 'मुफ़्त',
-    coolingOff: '{{until, fullDay}} तक मूलधन और अब तक का ब्याज देकर आप इसे छोड़ सकते हैं।',
+    coolingOff: '{{until, fullDay}} तक मूलधन और अब तक का ब्याज देकर आप इसे छोड़ सकते हैं। शुल्क वापस नहीं होता।',
     parties: 'ऋणदाता: {{lender}}। प्रस्ताव {{proposal}}। शिकायत: {{contact}}',
   },
   choice: {
@@ -157,6 +157,7 @@ export const credit = {
     freeUp: 'चुकाकर लिमिट खाली करें',
     apply: 'कार्यशील पूँजी का आवेदन करें',
     repayOverdue: 'बकाया चुकाएँ',
+    readBelow: 'भुगतान के लिए नीचे अवधि चुनें और मुख्य तथ्य मंज़ूर करें।',
     tenor: 'कब चुकाएँगे',
     days: '{{days}} दिन',
     cost: '{{amount, rupees}} ब्याज',

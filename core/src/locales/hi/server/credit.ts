@@ -3,7 +3,7 @@ export const credit = {
     credit_overseas: 'उधार सिर्फ़ भारत के कारोबारों को मिलता है।',
     borrowing_paused: 'आपका फ़ोन नंबर बदला गया है, इसलिए {{until, fullDay}} तक उधार नहीं मिलेगा।',
     borrowing_while_leaving: 'आपने अपना डेटा मिटाने को कहा है। उधार लेने के लिए वह अनुरोध वापस लें।',
-    in_arrears: '{{reference}} {{since, day}} से बकाया है। उसे चुकाने पर फिर उधार मिलेगा।',
+    in_arrears: '{{reference}} की रकम {{since, day}} से बकाया है। उसे चुकाने पर फिर उधार मिलेगा।',
     in_arrears__related: 'आपके PAN वाले दूसरे कारोबार पर लोन बकाया है। उसके चुकने पर उधार मिलेगा।',
     debt_written_off: '{{reference}} बट्टे खाते में है और अब भी बाकी है। उसे चुकाने पर फिर उधार मिलेगा।',
     owes_deductions: 'पिछली बिक्री के {{amount, rupees}} आप पर बाकी हैं। लोन लेने से पहले उन्हें चुकाएँ।',
@@ -28,10 +28,10 @@ export const credit = {
     write_off_own_proposal: 'यह प्रस्ताव आपका है, इसलिए मंज़ूरी दूसरे स्टाफ़ को देनी होगी।',
   },
   notices: {
-    repayment_due_soon: '{{reference}} के {{amount, rupees}} {{on, day}} तक चुकाने हैं।',
+    repayment_due_soon: '{{reference}} के लिए {{on, day}} तक {{amount, rupees}} चुकाने हैं।',
     repayment_due_today: '{{reference}} के {{amount, rupees}} आज चुकाने हैं।',
     repayment_overdue:
-      '{{reference}} के {{amount, rupees}} {{on, day}} से बकाया हैं। चुकाने पर देरी का शुल्क रुक जाएगा।',
+      '{{reference}} पर {{on, day}} से {{amount, rupees}} बकाया हैं। चुकाने पर देरी का शुल्क रुक जाएगा।',
     repayment_received: '{{reference}} के लिए {{amount, rupees}} मिल गए।',
     repayment_not_received: '{{reference}} के लिए आपका {{amount, rupees}} का भुगतान नहीं हो पाया।',
     repayment_reversed:
