@@ -54,7 +54,7 @@ export const businessDetails = z
 
     return {
       details: {
-        legal_name: read('legal_name') ?? z.NEVER,
+        legal_name: read('legal_name') ?? '',
         type: sent.type,
         roles: sent.roles,
         commodity_ids: sent.commodity_ids,
@@ -62,8 +62,8 @@ export const businessDetails = z
         gstin: read('gstin'),
         pan: read('pan'),
         tax_id: read('tax_id'),
-        address_line: read('address_line') ?? z.NEVER,
-        district: read('district') ?? z.NEVER,
+        address_line: read('address_line') ?? '',
+        district: read('district') ?? '',
         state: (inIndia && sent.state) || null,
         pin: read('pin'),
       },

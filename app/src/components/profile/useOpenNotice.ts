@@ -5,11 +5,11 @@ import { useAppNavigation } from '@/navigation/routes';
 
 /** Each kind of record's screen, and the tab that stands in for it when a notice names no record. */
 const RECORDS = {
-  order: ['Order', 'Orders'],
-  lot: ['Lot', 'Market'],
-  requirement: ['Requirement', 'Market'],
-  receivable: ['Receivable', 'Finance'],
-  loan: ['Loan', 'Finance'],
+  order: { screen: 'Order', tab: 'Orders' },
+  lot: { screen: 'Lot', tab: 'Market' },
+  requirement: { screen: 'Requirement', tab: 'Market' },
+  receivable: { screen: 'Receivable', tab: 'Finance' },
+  loan: { screen: 'Loan', tab: 'Finance' },
 } as const;
 
 /** Marks a notice as read and goes to its record, in the role that it was sent to. */
@@ -20,26 +20,20 @@ export function useOpenNotice(): (notice: InboxNotice) => void {
   const markRead = useMarkRead();
   const online = useOnline();
 
+  function goToAccount(kind: string): void {
+    if (kind.startsWith('bank_change')) navigation.navigate('BankDetails');
+    else if (business.status === 'rejected') navigation.navigate('BusinessSetup');
+    else navigation.popTo('Home', { screen: 'Profile' });
+  }
+
   function goTo({ opens, subject_id: id, kind }: InboxNotice): void {
-    switch (opens) {
-      case 'finance':
-        return navigation.popTo('Home', { screen: 'Finance' });
-      case 'support':
-        return navigation.popTo('Home', { screen: 'Support' });
-      case 'score':
-        return navigation.navigate('CreditScore');
-      case 'documents':
-        return navigation.navigate('Documents', { orderId: id ?? undefined });
-      case 'business':
-        if (kind.startsWith('bank_change')) return navigation.navigate('BankDetails');
-        return business.status === 'rejected'
-          ? navigation.navigate('BusinessSetup')
-          : navigation.popTo('Home', { screen: 'Profile' });
-      default: {
-        const [record, tab] = RECORDS[opens];
-        return id ? navigation.navigate(record, { id }) : navigation.popTo('Home', { screen: tab });
-      }
-    }
+    if (opens === 'business') goToAccount(kind);
+    else if (opens === 'finance') navigation.popTo('Home', { screen: 'Finance' });
+    else if (opens === 'support') navigation.popTo('Home', { screen: 'Support' });
+    else if (opens === 'score') navigation.navigate('CreditScore');
+    else if (opens === 'documents') navigation.navigate('Documents', { orderId: id ?? undefined });
+    else if (id) navigation.navigate(RECORDS[opens].screen, { id });
+    else navigation.popTo('Home', { screen: RECORDS[opens].tab });
   }
 
   return (notice) => {
