@@ -4,7 +4,6 @@ import type { AssetClass } from '../loans/overdue';
 import { type BasisPoints, LAKH, type Paise } from '../money';
 
 export const SCORED_MONTHS = 12;
-export const USAGE_DAYS = 90;
 export const BRIEF_CREDIT_DAYS = 7;
 
 /** Everything that a score is worked out from. It is stored beside the score. */
@@ -37,7 +36,7 @@ export interface Due {
   slight: boolean;
 }
 
-export interface PaymentRecord {
+interface PaymentRecord {
   payments: number;
   late_payments: number;
   /** The sum of the payments' weights. A recent ₹1 lakh on credit weighs `WEIGHT_OF_A_LAKH`. */

@@ -3,7 +3,7 @@ import { commodityFinder, type NamedCommodity } from './known-names';
 import { type FileFault, findLotTable, isHeader, unitOnlyInRemarks } from './lot-table';
 import { type CellError, type ImportedLot, readLotRow } from './read-lot-row';
 
-export const MAX_IMPORT_ROWS = 2000;
+const MAX_IMPORT_ROWS = 2000;
 
 export interface RowError {
   row: number;

@@ -24,7 +24,7 @@ import { scoreBusiness } from '../score/score-business';
 
 type StandingOffer = Omit<Offer, 'limited_by'> & { limited_by: Offer['limited_by'] | 'review' };
 
-export interface Assessment {
+interface Assessment {
   offer: StandingOffer | null;
   missing: Advice[];
   review: LoanReview | null;
