@@ -17,9 +17,9 @@ function partOfDay(hour: number): string {
 
 /** How figures, dates and names are written in one language. Strings use them as `{{total, rupees}}`. */
 function formatsFor(lookup: Lookup) {
-  const parts = (when: When) => {
+  const parts = (when: When, names = 'calendar.months') => {
     const day = typeof when === 'string' && when.length <= 10 ? when : dayOf(when);
-    const month = lookup('calendar.months').split(' ')[Number(day.slice(5, 7)) - 1] ?? '';
+    const month = lookup(names).split(' ')[Number(day.slice(5, 7)) - 1] ?? '';
     return { year: day.slice(0, 4), month, date: Number(day.slice(8)) };
   };
   const day = (when: When) => `${parts(when).date} ${parts(when).month}`;
@@ -34,7 +34,7 @@ function formatsFor(lookup: Lookup) {
     percent: (figure: Figure) => `${shortDecimal(figure)}%`,
     day,
     fullDay: (when: When) => `${day(when)} ${parts(when).year}`,
-    month: (when: When) => parts(when).month,
+    month: (when: When) => parts(when, 'calendar.shortMonths').month,
     fullMonth: (when: When) => `${parts(when).month} ${parts(when).year}`,
     time,
     moment: (when: When) => `${day(when)}, ${time(when)}`,

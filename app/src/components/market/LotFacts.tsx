@@ -27,7 +27,7 @@ export function LotPicture({ lot: { commodity_id, proofs, proof_count } }: { lot
   );
 }
 
-function RecentPrices({ lot: { commodity_id: id, buyer_price } }: { lot: LotDetail }) {
+export function RecentPrices({ lot: { commodity_id: id, buyer_price } }: { lot: LotDetail }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const prices = useOpenPrices(id, 'buyer').data;
@@ -93,7 +93,6 @@ export function LotFacts({ lot }: { lot: LotDetail }) {
         </Row>
         <SupplierRecord record={lot.supplier_record} />
       </Stack>
-      <RecentPrices lot={lot} />
     </>
   );
 }

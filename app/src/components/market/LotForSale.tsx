@@ -14,7 +14,7 @@ import { Body, Card, Link, Notice, Row, StickyBar, SubmitButton, Text, ValueRow 
 import { Checkbox, optional, readWith, RupeesField, StepperField, useForm } from '../forms';
 import { BillLines } from '../orders/PriceLines';
 import { DeliveryPlaceSheet, useUsualPlace } from './DeliveryPlaceSheet';
-import { LotFacts, LotPicture } from './LotFacts';
+import { LotFacts, LotPicture, RecentPrices } from './LotFacts';
 
 const USUAL_ORDER = 5 * MIN_ORDER;
 
@@ -112,6 +112,7 @@ export function LotForSale({ lot, place, onPlace }: Props) {
             </Card>
           </>
         )}
+        <RecentPrices lot={lot} />
       </Body>
       <StickyBar
         above={!!trouble && <Notice tone={blocked ? 'waiting' : 'error'} text={trouble} />}

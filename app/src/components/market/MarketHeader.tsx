@@ -51,7 +51,7 @@ export function MarketHeader({ filters, sort, onSearch, onFilter, onSort }: Prop
         filters={Object.values(filters).filter(Boolean).length}
       />
       <CommodityRail value={commodity_id} onChange={(id) => onFilter({ ...filters, commodity_id: id })} />
-      <Stack gap="none">
+      <Stack gap="sm">
         {buying && (
           <PlusCard
             title={t('market.post')}

@@ -137,6 +137,8 @@ export const names = {
   },
   calendar: {
     months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
+    /** For a chart's axis. */
+    shortMonths: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
     morning: '{{time}} am',
     afternoon: '{{time}} pm',
     evening: '{{time}} pm',
