@@ -1,10 +1,11 @@
 import { attach, expect, expectAccessible, photo, test } from './harness';
-import { button, confirm } from './steps/controls';
+import { button, confirm, fill } from './steps/controls';
 import {
   acceptQuality,
   assignLorry,
   dispatchLorry,
   openAtDesk,
+  orderShownOn,
   payInFull,
   receiveLorry,
 } from './steps/delivery';
@@ -43,22 +44,23 @@ test('a supplier signs up, is verified and lists a lot; a buyer finds it, pays, 
     await confirm(staff, 'Verify');
   });
 
-  const lot = await (
+  await (
     await api(`+91${PHONE}`)
   ).post('/lots', { commodity_id: 'chana', grade: 'A', qty_available: '200', ask_price: '5820' });
-  const placed = await (await api('buyer')).post('/orders', { lot_id: lot.id, qty: '50' });
-  const order = `AM-${placed.number}`;
-  const url = `/app/orders/${placed.id}`;
 
-  await test.step('the buyer confirms and pays', async () => {
-    await buyer.goto(url);
+  await test.step('the buyer finds the lot, orders and pays', async () => {
+    await buyer.getByLabel('Search commodity or district').fill('Nashik');
+    await buyer.getByRole('button', { name: /Bengal gram.*Nashik/ }).click();
+    await expect(buyer.getByText(NAME)).toBeVisible();
+    await fill(buyer, { Quantity: '50' });
+    await button(buyer, 'Request order').click();
     await button(buyer, 'Confirm order').click();
     await confirm(buyer, 'Confirm ₹3,03,000');
     await payInFull(buyer);
   });
 
   await test.step('the lorry is assigned, loaded and followed', async () => {
-    await openAtDesk(staff, 'Logistics', order);
+    await openAtDesk(staff, 'Logistics', (await orderShownOn(buyer)).order);
     await assignLorry(staff, 'MH 24 BR 0958', '50');
     await supplier.reload();
     await supplier.getByRole('tab', { name: 'Supplier' }).click();

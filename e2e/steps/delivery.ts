@@ -49,3 +49,8 @@ export async function payInFull(buyer: Page) {
   await button(buyer, /^Pay ₹/).click();
   await expect(buyer.getByText('We are booking a lorry.')).toBeVisible();
 }
+
+export async function orderShownOn(page: Page) {
+  const title = await page.getByRole('heading', { name: /^Order AM-/ }).innerText();
+  return { order: title.replace('Order ', ''), url: page.url() };
+}

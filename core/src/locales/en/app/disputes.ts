@@ -54,7 +54,6 @@ export const disputes = {
     noneOpen: 'No open disputes',
     noneResolved: 'No dispute has been resolved yet',
     listed: 'Proofs that the buyer saw',
-    noneListed: 'This lot was sold without any approved proof.',
   },
   ruling: {
     action: 'Resolve',

@@ -52,7 +52,6 @@ export const disputes = {
     noneOpen: 'कोई विवाद खुला नहीं है',
     noneResolved: 'अभी कोई विवाद नहीं सुलझा',
     listed: 'खरीदार को दिखाए गए प्रमाण',
-    noneListed: 'यह लॉट बिना किसी मंज़ूर प्रमाण के बिका था।',
   },
   ruling: {
     action: 'फ़ैसला करें',
