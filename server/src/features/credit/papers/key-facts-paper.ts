@@ -69,7 +69,7 @@ export function keyFactsPaper(loan: Loan, borrower: Business): Paper {
       { kind: 'heading', text: words('schedule') },
       schedule(language, facts),
       { kind: 'heading', text: words('conditions') },
-      ...conditions.map((text): Block => ({ kind: 'paragraph', text })),
+      { kind: 'paragraph', text: conditions.join('\n') },
     ],
   };
 }
