@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Stack } from '../common';
 import { type Binding, Checkbox, Field } from '../forms';
 
 interface Props<Value> extends Binding<Value[]> {
@@ -20,7 +20,7 @@ export function TickList<Value extends string>({
     );
   return (
     <Field label={label} error={error}>
-      <View role="group" aria-label={label}>
+      <Stack gap="xs" role="group" aria-label={label}>
         {options.map(({ value, ...words }) => (
           <Checkbox
             key={value}
@@ -29,7 +29,7 @@ export function TickList<Value extends string>({
             onChange={(on) => tick(value, on)}
           />
         ))}
-      </View>
+      </Stack>
     </Field>
   );
 }

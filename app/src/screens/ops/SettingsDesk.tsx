@@ -32,7 +32,7 @@ export default function SettingsDesk() {
   }));
   return (
     <DeskPage>
-      <Body>
+      <Body wide>
         <FilterChips label={t('shell.desks.settings')} options={options} value={shown} onChange={setShown} />
         <Loaded query={useSettings()}>{(settings) => <Shown {...settings} />}</Loaded>
       </Body>

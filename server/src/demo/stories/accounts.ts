@@ -1,5 +1,6 @@
+import { CAST } from '../cast';
 import { inventedIdentity } from '../stage';
-import { openBusiness } from '../steps/accounts';
+import { openBusiness, sampleSubmission } from '../steps/accounts';
 import { uploadPaper } from '../steps/files';
 import type { Story } from '../story';
 
@@ -79,4 +80,17 @@ const accountChangeWaits: Story = async function* (stage) {
   await fpo.call('POST /business/bank-change', { body: { ...account, code, documents: [cheque] } });
 };
 
-export const accountsStories: Story[] = [applicantsWait, accountChangeWaits];
+/** Nobody leaves a year of notices unread, or waits a year to be verified. */
+const castKeepsUp: Story = async function* (stage) {
+  yield stage.daysAgo(2);
+  for (const member of Object.values(stage.cast)) await member.call('POST /notifications/read', { body: {} });
+
+  yield stage.daysAgo(1);
+  const { pending } = stage.cast;
+  const { gstin, pan } = await pending.call('GET /business');
+  await pending.call('PUT /business', {
+    body: sampleSubmission({ ...CAST.pending, gstin: gstin ?? '', pan: pan ?? '' }),
+  });
+};
+
+export const accountsStories: Story[] = [applicantsWait, accountChangeWaits, castKeepsUp];

@@ -22,7 +22,7 @@ export function History({ subject }: { subject: string }) {
                   {business_name ??
                     (phone ? t('accounts.history.staff', { phone }) : t('accounts.history.system'))}
                   {' · '}
-                  {formats.moment(created_at)}
+                  {`${formats.fullDay(created_at)}, ${formats.time(created_at)}`}
                 </Hint>
               </Stack>
             ))}
