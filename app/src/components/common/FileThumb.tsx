@@ -26,7 +26,7 @@ export function FileThumb({
       <Icon name={file.kind === 'image' ? 'image-outline' : 'document-text-outline'} size={24} ink="brown" />
       {file.thumbnail_url && (
         <Image
-          alt=""
+          accessibilityLabel=""
           // A signed address changes with every answer; the file does not.
           source={{ uri: fileAddress(file.thumbnail_url), cacheKey: `thumbnail/${file.file_path}` }}
           style={StyleSheet.absoluteFill}
