@@ -1,5 +1,5 @@
 import { attach, expect, expectAccessible, photo, test } from './harness';
-import { button, confirm, fill } from './steps/controls';
+import { button, confirm, fill, pick } from './steps/controls';
 import {
   acceptQuality,
   assignLorry,
@@ -16,7 +16,6 @@ const NAME = 'Manjra Valley Growers';
 test('a supplier signs up, is verified and lists a lot; a buyer finds it, pays, follows the lorry and accepts', async ({
   visit,
   signIn,
-  api,
   demo,
 }) => {
   test.setTimeout(180_000);
@@ -44,9 +43,15 @@ test('a supplier signs up, is verified and lists a lot; a buyer finds it, pays, 
     await confirm(staff, 'Verify');
   });
 
-  await (
-    await api(`+91${PHONE}`)
-  ).post('/lots', { commodity_id: 'chana', grade: 'A', qty_available: '200', ask_price: '5820' });
+  await test.step('the supplier lists a lot', async () => {
+    await supplier.reload();
+    await supplier.getByRole('tab', { name: 'Supplier' }).click();
+    await supplier.getByRole('button', { name: 'List a new lot' }).first().click();
+    await pick(supplier, 'Commodity', 'Bengal gram (desi chana)');
+    await pick(supplier, 'Grade', 'Grade A');
+    await fill(supplier, { Quantity: '200', 'Your ask price': '5,820' });
+    await confirm(supplier, 'Publish lot');
+  });
 
   await test.step('the buyer finds the lot, orders and pays', async () => {
     await buyer.getByLabel('Search commodity or district').fill('Nashik');
@@ -62,8 +67,7 @@ test('a supplier signs up, is verified and lists a lot; a buyer finds it, pays, 
   await test.step('the lorry is assigned, loaded and followed', async () => {
     await openAtDesk(staff, 'Logistics', (await orderShownOn(buyer)).order);
     await assignLorry(staff, 'MH 24 BR 0958', '50');
-    await supplier.reload();
-    await supplier.getByRole('tab', { name: 'Supplier' }).click();
+    await supplier.goto('/app/');
     await supplier.getByRole('tab', { name: 'Orders' }).click();
     await supplier.getByRole('button', { name: 'MH 24 BR 0958' }).click();
     await dispatchLorry(supplier, '50');
