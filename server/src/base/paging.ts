@@ -31,10 +31,13 @@ export function keyset(
   ...keys: SortKey[]
 ) {
   const from = query.cursor ? readCursor(query.cursor, keys) : undefined;
+  const beyond = (values: unknown[] | undefined) =>
+    from && sql`${keys} ${direction === 'asc' ? sql`>` : sql`<`} ${values}`;
   return {
-    /** The cursor's values, for a prepared query that takes them as placeholders. */
+    where: beyond(from),
+    /** For a prepared query: the cursor's values, and `where` with placeholders in their place. */
     from,
-    where: from && sql`${keys} ${direction === 'asc' ? sql`>` : sql`<`} ${from}`,
+    beyond,
     orderBy: keys.map(direction === 'asc' ? asc : desc),
     /** One row more than the page, to learn whether another follows. */
     limit: query.limit + 1,

@@ -7,12 +7,19 @@ export function only<Row>(rows: Row[]): Row {
   return row;
 }
 
-/** Builds a hot query once for each database, rather than for each request. Inside a transaction it gains nothing. */
-export function preparedOnce<Query>(build: (db: Db) => Query): (db: Db) => Query {
-  const built = new WeakMap<Db, Query>();
-  return (db) => {
-    const query = built.get(db) ?? build(db);
-    built.set(db, query);
-    return query;
+interface Preparable<Rows> {
+  prepare(name: string): { execute(values?: Record<string, unknown>): Promise<Rows> };
+}
+
+let statements = 0;
+
+/** A hot query with `sql.placeholder`s in it, built and planned once for each connection rather than for each use. */
+export function prepared<Rows>(build: (db: Db) => Preparable<Rows>) {
+  const name = `statement_${++statements}`;
+  const built = new WeakMap<object, ReturnType<Preparable<Rows>['prepare']>>();
+  return (db: Db, values?: Record<string, unknown>): Promise<Rows> => {
+    const query = built.get(db._.session) ?? build(db).prepare(name);
+    built.set(db._.session, query);
+    return query.execute(values);
   };
 }

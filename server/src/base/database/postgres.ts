@@ -1,4 +1,4 @@
-import { drizzle } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import { OperatorError } from '../operator-error';
 import type { Database } from './connection';
@@ -14,7 +14,8 @@ function createPool(url: string) {
   const pool = new pg.Pool({
     connectionString: url,
     application_name: 'agri-market',
-    options: '-c timezone=UTC',
+    // Compiling a query takes longer than running any of ours.
+    options: '-c timezone=UTC -c jit=off',
     max: 16,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
@@ -44,11 +45,15 @@ export async function openPostgres(url: string, upTo?: number): Promise<Database
   await migrateOnce(pool, upTo);
 
   const db = drizzle(pool);
+  // One handle for each connection, so that its prepared queries outlive a transaction.
+  const handles = new WeakMap<pg.PoolClient, NodePgDatabase>();
   // Drizzle keeps the connection when BEGIN fails, so each database restart would shrink the pool for good.
   db.transaction = async (work, options) => {
     const client = await pool.connect();
     try {
-      return await drizzle(client).transaction(work, options);
+      const handle = handles.get(client) ?? drizzle(client);
+      handles.set(client, handle);
+      return await handle.transaction(work, options);
     } finally {
       client.release();
     }

@@ -7,7 +7,7 @@ import Negotiator from 'negotiator';
 import { type Actor, holds, whyUnverified } from '../actor';
 import type { Db } from '../database/database';
 import { ensureClear, refuse } from '../refusal';
-import { preparedOnce } from '../rows';
+import { prepared } from '../rows';
 import { businesses, sessions, users } from '../tables/accounts';
 
 declare module 'fastify' {
@@ -26,14 +26,13 @@ export function languageOf(request: FastifyRequest, own: Language = 'en'): Langu
   return (new Negotiator(request.raw).language([own, ...LANGUAGE_CODES]) as Language | undefined) ?? own;
 }
 
-const signedIn = preparedOnce((db) =>
+const signedIn = prepared((db) =>
   db
     .select({ user: users, business: businesses })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.user_id))
     .leftJoin(businesses, eq(businesses.id, users.business_id))
-    .where(eq(sessions.token_digest, sql.placeholder('token_digest')))
-    .prepare('signed_in'),
+    .where(eq(sessions.token_digest, sql.placeholder('token_digest'))),
 );
 
 /** Finds who is calling, and refuses them unless they have the access that the endpoint declares. */
@@ -41,7 +40,7 @@ export async function admit(db: Db, request: FastifyRequest, access: Access): Pr
   if (access === 'public') return;
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? refuse('sign_in_needed');
   const token_digest = digestOfToken(token);
-  const [account = refuse('sign_in_needed')] = await signedIn(db).execute({ token_digest });
+  const [account = refuse('sign_in_needed')] = await signedIn(db, { token_digest });
   const actor = { ...account, token_digest, language: languageOf(request, account.user.language) };
   request.actor = actor;
 

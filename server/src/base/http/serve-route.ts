@@ -84,28 +84,38 @@ export function serveRoute(
     return isReread(committed) ? answer(reading(services), await committed(reading(services))) : committed;
   }
 
+  async function handler(request: FastifyRequest, reply: FastifyReply) {
+    const read = await readRequest(request, endpoint, params);
+    const { actor, ip: address } = request;
+    // `route` has checked each handler against this same contract.
+    const incoming = { ...read, actor, address, language: actor?.language ?? languageOf(request) } as never;
+    const file = endpoint.body === 'file' ? (read.body as ReceivedFile) : undefined;
+    const answer =
+      method === 'GET'
+        ? present(await handle(reading(services), incoming, undefined as never))
+        : await write(
+            incoming,
+            endpoint.response === 'file' ? undefined : attemptOf(services, request, file),
+          );
+
+    reply.header('cache-control', 'no-store');
+    return typeof answer === 'string'
+      ? reply.type('application/json').send(answer)
+      : sendDownload(reply, answer);
+  }
+
+  // Fastify's shutdown waits for open connections, but a request whose caller has hung up is still at work.
+  const atWork = new Set<Promise<unknown>>();
+  server.addHook('onClose', () => Promise.allSettled(atWork));
+
   server.route({
     method,
     url,
     onRequest: (request) => admit(services.db, request, endpoint.access),
-    async handler(request, reply) {
-      const read = await readRequest(request, endpoint, params);
-      const { actor, ip: address } = request;
-      // `route` has checked each handler against this same contract.
-      const incoming = { ...read, actor, address, language: actor?.language ?? languageOf(request) } as never;
-      const file = endpoint.body === 'file' ? (read.body as ReceivedFile) : undefined;
-      const answer =
-        method === 'GET'
-          ? present(await handle(reading(services), incoming, undefined as never))
-          : await write(
-              incoming,
-              endpoint.response === 'file' ? undefined : attemptOf(services, request, file),
-            );
-
-      reply.header('cache-control', 'no-store');
-      return typeof answer === 'string'
-        ? reply.type('application/json').send(answer)
-        : sendDownload(reply, answer);
+    handler(request, reply) {
+      const work = handler(request, reply);
+      atWork.add(work);
+      return work.finally(() => atWork.delete(work));
     },
   });
 }

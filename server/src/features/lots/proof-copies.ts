@@ -1,17 +1,22 @@
 import { daysBetween } from '@agri/core/rules/dates';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../base/context';
+import { prepared } from '../../base/rows';
 import { type ProofCopy, qualityProofs } from '../../base/tables/lots';
 import { readSettings } from '../settings/store';
 import { lastingLinkTo, linkTo } from '../uploads/links';
 
-export function approvedProofs(ctx: Context, lotId: string): Promise<ProofCopy[]> {
+const approvedOfLot = prepared((db) => {
   const { id, type, file_path, params, tested_on } = qualityProofs;
-  return ctx.db
+  return db
     .select({ id, type, file_path, params, tested_on })
     .from(qualityProofs)
-    .where(and(eq(qualityProofs.lot_id, lotId), eq(qualityProofs.status, 'approved')))
+    .where(and(eq(qualityProofs.lot_id, sql.placeholder('lotId')), eq(qualityProofs.status, 'approved')))
     .orderBy(qualityProofs.number);
+});
+
+export function approvedProofs(ctx: Context, lotId: string): Promise<ProofCopy[]> {
+  return approvedOfLot(ctx.db, { lotId });
 }
 
 /** A copy has no status, since only approved proofs are copied. */

@@ -3,8 +3,10 @@ import { STATE_CODES, type StateCode } from '@agri/core/rules/places';
 import { and, eq, gte, isNotNull, lte, type SQL, sql } from 'drizzle-orm';
 import type { Actor } from '../../base/actor';
 import type { Context } from '../../base/context';
+import type { Db } from '../../base/database/database';
 import { keyset } from '../../base/paging';
 import { refuseField } from '../../base/refusal';
+import { prepared } from '../../base/rows';
 import { businesses } from '../../base/tables/accounts';
 import { commodities } from '../../base/tables/catalogue';
 import { lots } from '../../base/tables/lots';
@@ -15,6 +17,7 @@ import { readSettings, type Settings } from '../settings/store';
 import { deliveredTerms, destinationOf } from './delivered-terms';
 
 type Query = Read<'GET /lots', 'query'>;
+type Page = ReturnType<typeof keyset>;
 
 export const marketColumns = {
   id: lots.id,
@@ -27,43 +30,34 @@ export const marketColumns = {
   status: lots.status,
   proof_count: lots.proof_count,
   photo_path: lots.photo_path,
-  location: lots.location,
+  district: sql<string>`${lots.location} ->> 'district'`,
   state: lots.state,
   gst_pct: commodities.gst_pct,
 };
 
-/** Within one commodity the tax rate is the same, so price plus freight sorts as the landed price does. */
-function priceWithFreight(settings: Settings, to: StateCode | undefined): SQL<number> {
-  const rates = Object.fromEntries(
-    STATE_CODES.map((from) => [from, to ? freightRate(settings, from, to) : 0]),
-  );
-  return sql`(${lots.buyer_price} + (${JSON.stringify(rates)}::text::jsonb ->> ${lots.state})::bigint)`;
-}
+const given = sql.placeholder;
 
-function filtersOf({ commodity_id, grade, state, min_qty, lab_report, max_moisture }: Query) {
-  return and(
-    commodity_id ? eq(lots.commodity_id, commodity_id) : undefined,
-    grade && eq(lots.grade, grade),
-    state && eq(lots.state, state),
-    min_qty ? gte(lots.qty_available, min_qty) : undefined,
-    lab_report ? isNotNull(lots.lab_tested_on) : undefined,
-    max_moisture === undefined ? undefined : lte(lots.moisture_pct, max_moisture),
-  );
-}
+const SORT_KEYS = {
+  newest: lots.listed_at,
+  price: lots.buyer_price,
+  // Within one commodity the tax rate is the same, so price plus freight sorts as the landed price does.
+  landed: sql<number>`(${lots.buyer_price} + (${given('freight')}::text::jsonb ->> ${lots.state})::bigint)`,
+};
 
-export async function listMarket(ctx: Context, actor: Actor, query: Query) {
-  const { sort, q } = query;
-  if (sort === 'landed' && !query.commodity_id) refuseField('sort', 'landed_needs_commodity');
-  const settings = await readSettings(ctx);
-  const key =
-    sort === 'newest'
-      ? lots.listed_at
-      : sort === 'price'
-        ? lots.buyer_price
-        : priceWithFreight(settings, destinationOf(actor, settings));
-  const page = keyset(query, sort === 'newest' ? 'desc' : 'asc', key, lots.number);
-  const rows = await ctx.db
-    .select({ ...marketColumns, sorted_by: key })
+const FILTERS = {
+  commodity_id: eq(lots.commodity_id, given('commodity_id')),
+  grade: eq(lots.grade, given('grade')),
+  state: eq(lots.state, given('state')),
+  min_qty: gte(lots.qty_available, given('min_qty')),
+  lab_report: isNotNull(lots.lab_tested_on),
+  max_moisture: lte(lots.moisture_pct, given('max_moisture')),
+};
+type Filter = keyof typeof FILTERS;
+
+function marketPage(db: Db, sort: Query['sort'], filters: Filter[], page: Page, search?: SQL) {
+  const chosen = filters.map((filter) => FILTERS[filter]);
+  return db
+    .select({ ...marketColumns, sorted_by: SORT_KEYS[sort] })
     .from(lots)
     .innerJoin(businesses, eq(businesses.id, lots.supplier_id))
     .innerJoin(commodities, eq(commodities.id, lots.commodity_id))
@@ -71,20 +65,59 @@ export async function listMarket(ctx: Context, actor: Actor, query: Query) {
       and(
         sql`${lots.on_market}`,
         eq(businesses.status, 'verified'),
-        filtersOf(query),
-        q ? await lotsMatching(ctx, q) : undefined,
-        page.where,
+        ...chosen,
+        search,
+        page.beyond([given('key'), given('number')]),
       ),
     )
     .orderBy(...page.orderBy)
-    .limit(page.limit);
+    .limit(given('limit'));
+}
+
+/** One prepared query for each mix of sort and filters that has been asked for. There are a few hundred at most. */
+const pagesByMix = new Map<
+  string,
+  (db: Db, values: Record<string, unknown>) => Promise<Awaited<ReturnType<typeof marketPage>>>
+>();
+
+function freightTo(settings: Settings, to: StateCode | undefined): string {
+  return JSON.stringify(
+    Object.fromEntries(STATE_CODES.map((from) => [from, to ? freightRate(settings, from, to) : 0])),
+  );
+}
+
+export async function listMarket(ctx: Context, actor: Actor, query: Query) {
+  const { sort, q } = query;
+  if (sort === 'landed' && !query.commodity_id) refuseField('sort', 'landed_needs_commodity');
+  const settings = await readSettings(ctx);
+  const page = keyset(query, sort === 'newest' ? 'desc' : 'asc', SORT_KEYS[sort], lots.number);
+  const filters = (Object.keys(FILTERS) as Filter[]).filter(
+    (filter) => query[filter] !== undefined && query[filter] !== false,
+  );
+  const [key, number] = page.from ?? [];
+  const values = {
+    ...query,
+    key,
+    number,
+    limit: page.limit,
+    freight: sort === 'landed' && freightTo(settings, destinationOf(actor, settings)),
+  };
+
+  const mix = [sort, ...filters, !!page.from].join();
+  const unsearched = pagesByMix.get(mix) ?? prepared((db) => marketPage(db, sort, filters, page));
+  pagesByMix.set(mix, unsearched);
+  const rows = await (q
+    ? marketPage(ctx.db, sort, filters, page, await lotsMatching(ctx, q)).execute(values)
+    : unsearched(ctx.db, values));
+
   const { items, next_cursor } = page.pageOf(rows, (lot) => [lot.sorted_by, lot.number]);
   return {
     next_cursor,
-    items: items.map((lot) => ({
-      ...lot,
-      ...deliveredTerms(actor, settings, lot),
-      thumbnail_url: thumbnailOfLot(ctx, lot),
-    })),
+    items: items.map((lot) =>
+      Object.assign(lot, deliveredTerms(actor, settings, lot), {
+        location: lot,
+        thumbnail_url: thumbnailOfLot(ctx, lot),
+      }),
+    ),
   };
 }

@@ -3,7 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Actor } from '../../base/actor';
 import type { Context } from '../../base/context';
 import { found, type Obstacle, obstacle, offer, refuse } from '../../base/refusal';
-import { preparedOnce } from '../../base/rows';
+import { prepared } from '../../base/rows';
 import { businesses } from '../../base/tables/accounts';
 import { commodities } from '../../base/tables/catalogue';
 import { lots, supplierTallies } from '../../base/tables/lots';
@@ -17,7 +17,7 @@ import { marketColumns } from './list-market';
 
 const { id, legal_name, type, status, verified_at, pan, bank_account_digest } = businesses;
 
-const lotWithSupplier = preparedOnce((db) =>
+const lotWithSupplier = prepared((db) =>
   db
     .select({
       ...marketColumns,
@@ -30,12 +30,11 @@ const lotWithSupplier = preparedOnce((db) =>
     .innerJoin(businesses, eq(businesses.id, lots.supplier_id))
     .innerJoin(commodities, eq(commodities.id, lots.commodity_id))
     .leftJoin(supplierTallies, eq(supplierTallies.supplier_id, lots.supplier_id))
-    .where(eq(lots.id, sql.placeholder('id')))
-    .prepare('lot_with_supplier'),
+    .where(eq(lots.id, sql.placeholder('id'))),
 );
 
 export async function showLot(ctx: Context, actor: Actor, lotId: string, to: StateCode | undefined) {
-  const lot = found(await lotWithSupplier(ctx.db).execute({ id: lotId }));
+  const lot = found(await lotWithSupplier(ctx.db, { id: lotId }));
   const { business } = actor;
   if (business?.id === lot.supplier.id) return readOwnLot(ctx, { ...actor, business }, lotId);
   if (lot.status === 'draft' || lot.supplier.status !== 'verified') refuse('not_found');
@@ -53,6 +52,7 @@ export async function showLot(ctx: Context, actor: Actor, lotId: string, to: Sta
     ...lot,
     ...deliveredTerms(actor, await readSettings(ctx), lot, to),
     view: 'market' as const,
+    location: lot,
     thumbnail_url: thumbnailOfLot(ctx, lot),
     proofs: lot.proof_count ? await showProofs(ctx, await approvedProofs(ctx, lotId)) : [],
     supplier_record: recordFrom(lot.tally),

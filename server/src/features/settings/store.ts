@@ -4,6 +4,7 @@ import { type Flag, FLAGS, type TunableName, TUNABLES } from '@agri/core/rules/s
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../base/context';
 import { refuse } from '../../base/refusal';
+import { prepared } from '../../base/rows';
 import { settings } from '../../base/tables/system';
 
 /** The platform's own details, as they appear on its papers and payment instructions. */
@@ -39,10 +40,12 @@ const INITIAL: Settings = {
   ports: [],
 };
 
+const changedSettings = prepared((db) => db.select().from(settings));
+
 const alreadyRead = new WeakMap<Context, Promise<Settings>>();
 
 async function load(ctx: Context): Promise<Settings> {
-  const changed = await ctx.db.select().from(settings);
+  const changed = await changedSettings(ctx.db);
   return { ...INITIAL, ...Object.fromEntries(changed.map(({ name, value }) => [name, value.is])) };
 }
 

@@ -17,7 +17,7 @@ export function Papers({ files }: { files: StoredFile[] }) {
         return file.kind === 'image' ? (
           <Touchable key={file.file_path} aria-label={name} onPress={open}>
             <Image
-              alt=""
+              accessibilityLabel=""
               source={{ uri: fileAddress(file.url) }}
               cachePolicy="memory"
               contentFit="contain"
