@@ -45,20 +45,21 @@ export async function uploadFile<C extends CallWithFile<'body'>>(
   chosen: ChosenFile,
   onProgress: (share: number) => void,
   request?: Request<C>,
+  key?: string,
 ): Promise<Answer<C>> {
   const file = await readyToSend(chosen);
-  const { headers, ...config } = configFor(call, request as RequestParts);
+  const { headers, ...config } = configFor(call, request as RequestParts, key);
   const url = http.getUri(config);
   const { status, body } = await postFile({ url, headers, file, onProgress }).catch(noAnswer);
   return readAnswer<C>(status, body, headers);
 }
 
-/** Sends one file to a call whose answer the screen then shows. */
-export function useUpload<C extends CallWithFile<'body'>>(call: C) {
+/** Sends one file to a call whose answer the screen then shows. With a `key`, sending it again acts once. */
+export function useUpload<C extends CallWithFile<'body'>>(call: C, key?: string) {
   const [progress, setProgress] = useState(0);
   const mutation = useMutation({
     mutationFn: ({ file, request }: { file: ChosenFile; request?: Request<C> }) =>
-      uploadFile(call, file, setProgress, request),
+      uploadFile(call, file, setProgress, request, key),
     onMutate: () => setProgress(0),
     onSuccess: () => void refreshAnswers(),
     onError: promptIfUnverified,

@@ -17,7 +17,7 @@ interface WriteOptions {
   timeout?: number;
 }
 
-function newKey(): string {
+export function newKey(): string {
   return Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
 

@@ -50,6 +50,7 @@ const ownLotRow = lotFacts.extend({
   location: tell.place,
   version: z.int(),
   fee_waived: z.boolean(),
+  quoted: z.boolean().describe('Once it is, the commodity is locked and deleting only withdraws it'),
   proofs_pending: z.int(),
   proofs_rejected: z.int(),
   open_requests: z.int(),
@@ -62,7 +63,6 @@ const ownLotRow = lotFacts.extend({
 export const ownLot = ownLotRow.extend({
   view: z.literal('owner'),
   supplier_id: tell.id,
-  quoted: z.boolean().describe('Once it is, the commodity is locked and deleting only withdraws it'),
   proofs: z.array(ownProof),
   actions: tell.actions(['edit', 'publish', 'confirm_stock', 'add_proof', 'withdraw', 'delete']),
 });
@@ -99,6 +99,7 @@ const importedLot = z.object({
   ask_price: tell.decimal,
   location: tell.place.optional(),
   far_off: z.enum(['low', 'high']).nullable().describe('Whether the price is far from the usual'),
+  on_sale: z.boolean().describe('Whether the supplier already has a live lot just like it'),
   id: tell.id.optional().describe('Once listed'),
 });
 
@@ -115,7 +116,12 @@ export const lotEndpoints = {
   'POST /lots': {
     summary: 'List a lot, or save it as a draft',
     access: 'verified',
-    body: lotDetails.extend({ status: z.enum(['live', 'draft']).default('live') }),
+    body: lotDetails.extend({
+      status: z.enum(['live', 'draft']).default('live'),
+      id: ask.id
+        .optional()
+        .describe('Chosen by the sender, so that a form lists once however it is sent again'),
+    }),
     response: ownLot,
   },
   'PATCH /lots/:id': {

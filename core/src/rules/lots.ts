@@ -1,6 +1,8 @@
-import { decimalRule, textRule } from './fields';
+import { type Hundredths, ratio } from './decimal';
+import { decimalRule, textRule, wholeNumberRule } from './fields';
 import type { Paise } from './money';
 import type { QualityLimit } from './quality';
+import type { Kilograms } from './weight';
 
 export const LOT_STATUSES = ['draft', 'live', 'sold_out', 'withdrawn'] as const;
 export const PROOF_TYPES = ['lab_report', 'photo', 'certificate'] as const;
@@ -21,6 +23,14 @@ export const RECENT_PRICE_DAYS = 30;
 export const varietyRule = textRule(60);
 export const labValueRule = decimalRule(0, 100_00);
 export const standingMarginRule = decimalRule(0, 50_00);
+
+export const bagCountRule = wholeNumberRule(1, 1_000_000);
+export const bagWeightRule = decimalRule(1_00, 1000_00);
+
+/** A bag's weight is in hundredths of a kilogram, since 50.5 kg is a common packing. */
+export function weightOfBags(bags: number, each: Hundredths): Kilograms {
+  return ratio([bags, each], 100);
+}
 
 export function withinLimit(value: number, { min, max }: Omit<QualityLimit, 'test'>): boolean {
   return (min === null || value >= min) && (max === null || value <= max);

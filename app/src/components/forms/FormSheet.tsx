@@ -21,6 +21,8 @@ interface Props {
   onClose: () => void;
   /** A second button, at the left of the main one. */
   secondary?: ReactNode;
+  /** Stays in view above the buttons. */
+  above?: ReactNode;
   danger?: boolean;
   blocked?: string | null;
   screen?: boolean;
@@ -34,6 +36,7 @@ export function FormSheet({
   submitLabel,
   onClose,
   secondary,
+  above,
   danger,
   blocked,
   screen,
@@ -53,6 +56,7 @@ export function FormSheet({
   ) : (
     <>
       <FormMessage form={form} />
+      {above}
       <Row align="flex-start">
         {secondary}
         <SubmitButton

@@ -6,6 +6,7 @@ declare module '../routes' {
   interface Routes {
     Lot: { id: string };
     Prices: { id: string };
+    LotImport: undefined;
     LotForm: { id?: string; copyOf?: string } | undefined;
   }
 }
@@ -13,6 +14,7 @@ declare module '../routes' {
 export const lotScreens = {
   Lot: { path: 'lots/:id', component: LotScreen },
   Prices: { path: 'prices/:id', component: lazy(() => import('@/screens/buyer/PricesScreen')) },
+  LotImport: { path: 'lot-import', component: lazy(() => import('@/screens/supplier/LotImportScreen')) },
   LotForm: {
     path: 'lot-form',
     component: lazy(() => import('@/screens/supplier/LotFormScreen')),

@@ -40,18 +40,18 @@ export async function listLots(
         buyer_price: buyerPriceFor(listing.ask_price, commodityOf(listing.commodity_id).margin_pct),
       })),
     )
+    .onConflictDoNothing({ target: lots.id })
     .returning();
-  await ctx.db
-    .insert(stockChanges)
-    .values(
-      listed.map(({ id, qty_available: qty }) => ({
-        lot_id: id,
-        cause: 'listed' as const,
-        change: qty,
-        qty_after: qty,
-        created_at: ctx.now,
-      })),
-    );
+  if (listed.length < listings.length) refuse('lot_already_listed');
+  await ctx.db.insert(stockChanges).values(
+    listed.map(({ id, qty_available: qty }) => ({
+      lot_id: id,
+      cause: 'listed' as const,
+      change: qty,
+      qty_after: qty,
+      created_at: ctx.now,
+    })),
+  );
   return listed;
 }
 

@@ -1,6 +1,6 @@
 import { feeWaived } from '@agri/core/rules/pricing';
 import { MIN_ORDER } from '@agri/core/rules/weight';
-import { and, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, exists, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 import { type Member, whyUnverified } from '../../base/actor';
 import type { Context } from '../../base/context';
 import { found, type Obstacle, obstacle, offer, refuse } from '../../base/refusal';
@@ -26,8 +26,11 @@ export async function lockOwnLot(ctx: Context, actor: Member, id: string): Promi
   return found(await lockOwnLots(ctx, actor, [id]));
 }
 
+const quotesOf = (ctx: Context, lotId: string | typeof lots.id) =>
+  ctx.db.select({ id: quotes.id }).from(quotes).where(eq(quotes.lot_id, lotId));
+
 export async function wasQuoted(ctx: Context, lot: Lot): Promise<boolean> {
-  const some = await ctx.db.select({ id: quotes.id }).from(quotes).where(eq(quotes.lot_id, lot.id)).limit(1);
+  const some = await quotesOf(ctx, lot.id).limit(1);
   return some.length > 0;
 }
 
@@ -48,6 +51,7 @@ export async function ownLotRows(ctx: Context, where: SQL | undefined, limit = 1
   const rows = await ctx.db
     .select({
       ...getTableColumns(lots),
+      quoted: exists(quotesOf(ctx, lots.id)).mapWith(Boolean),
       proofs_pending: proofsThatAre(ctx, 'pending'),
       proofs_rejected: proofsThatAre(ctx, 'rejected'),
       open_requests: ctx.db.$count(orders, openRequests),
@@ -66,7 +70,6 @@ export async function ownLotRows(ctx: Context, where: SQL | undefined, limit = 1
 
 export async function readOwnLot(ctx: Context, actor: Member, id: string) {
   const lot = found(await ownLotRows(ctx, and(eq(lots.id, id), ownedBy(actor))));
-  const quoted = await wasQuoted(ctx, lot);
   const proofs = await ctx.db
     .select()
     .from(qualityProofs)
@@ -77,7 +80,6 @@ export async function readOwnLot(ctx: Context, actor: Member, id: string) {
   return {
     ...lot,
     view: 'owner' as const,
-    quoted,
     proofs: await showProofs(ctx, proofs),
     actions: offer(actor.language, {
       edit: unverified,
@@ -85,7 +87,7 @@ export async function readOwnLot(ctx: Context, actor: Member, id: string) {
       confirm_stock: lot.status === 'live' && null,
       add_proof: unverified ?? whyNoMoreProofs(proofs.length + 1),
       withdraw: listed && null,
-      delete: !quoted && null,
+      delete: !lot.quoted && null,
     }),
   };
 }

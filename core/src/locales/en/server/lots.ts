@@ -1,6 +1,8 @@
 export const lots = {
   refusals: {
     stock_ran_short: 'Only {{available, number}} quintals of this lot remain.',
+    lot_already_listed:
+      'Your earlier try went through, and that lot is in My Lots. Send this again only if it is another lot.',
     lot_off_market: 'This lot is no longer on sale.',
     lot_is_own: 'This lot belongs to a business related to yours, so you cannot buy it.',
     lot_stock_moved:

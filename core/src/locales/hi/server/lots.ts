@@ -1,6 +1,8 @@
 export const lots = {
   refusals: {
     stock_ran_short: 'इस लॉट में सिर्फ़ {{available, number}} क्विंटल बचा है।',
+    lot_already_listed:
+      'आपकी पिछली कोशिश सफल रही थी और वह लॉट “मेरे लॉट” में है। इसे फिर तभी भेजें जब यह कोई दूसरा लॉट हो।',
     lot_off_market: 'यह लॉट अब बिक्री पर नहीं है।',
     lot_is_own: 'यह लॉट आपसे जुड़े कारोबार का है, इसलिए आप इसे नहीं खरीद सकते।',
     lot_stock_moved:

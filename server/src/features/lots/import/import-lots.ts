@@ -1,6 +1,7 @@
 import type { Read } from '@agri/core/contract/index';
 import type { Language } from '@agri/core/locales/languages';
 import { priceFarOff } from '@agri/core/rules/lots';
+import { and, eq } from 'drizzle-orm';
 import { type Member, requireRole } from '../../../base/actor';
 import type { Context } from '../../../base/context';
 import { toCsv } from '../../../base/csv';
@@ -8,14 +9,29 @@ import type { Download } from '../../../base/http/route';
 import { refuseInput } from '../../../base/refusal';
 import { only } from '../../../base/rows';
 import { readSheet } from '../../../base/sheets/read-sheet';
+import { type Lot, lots } from '../../../base/tables/lots';
 import { say } from '../../../base/words';
 import { listCommodities, namesOf } from '../../catalogue/queries';
 import { listLots } from '../list-lot';
+import { ownedBy } from '../own-lots';
 import { describeRowError } from './describe-row-error';
 import { lotColumnOf } from './lot-columns';
 import { readLotRows } from './read-lot-rows';
 
 const LOTS_PER_INSERT = 250;
+
+const likeness = (lot: Pick<Lot, 'commodity_id' | 'grade' | 'qty_available' | 'ask_price'>) =>
+  [lot.commodity_id, lot.grade, lot.qty_available, lot.ask_price].join();
+
+/** So that the preview can warn of a file that has been imported before. */
+async function likenessesOnSale(ctx: Context, actor: Member): Promise<Set<string>> {
+  const { commodity_id, grade, qty_available, ask_price } = lots;
+  const live = await ctx.db
+    .selectDistinct({ commodity_id, grade, qty_available, ask_price })
+    .from(lots)
+    .where(and(ownedBy(actor), eq(lots.status, 'live')));
+  return new Set(live.map(likeness));
+}
 
 export async function readLotsFile(ctx: Context, actor: Member, bytes: Buffer) {
   requireRole(actor, 'supplier');
@@ -27,9 +43,11 @@ export async function readLotsFile(ctx: Context, actor: Member, bytes: Buffer) {
     commodities.map((commodity) => ({ id: commodity.id, names: namesOf(commodity) })),
   );
   if ('refusal' in read) refuseInput(read.refusal, read.params);
+  const onSale = await likenessesOnSale(ctx, actor);
   return {
     items: read.items.map((item) => ({
       ...item,
+      on_sale: onSale.has(likeness(item)),
       far_off: priceFarOff(item.ask_price, only(commodities.filter(({ id }) => id === item.commodity_id))),
     })),
     errors: read.errors.map((error) => describeRowError(actor.language, error)),
