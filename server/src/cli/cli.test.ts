@@ -83,7 +83,8 @@ test('serve has no demo routes, stops cleanly, and keeps the demo off its data',
   const server = await serve(['serve', '--data', data], env);
   expect(await (await server.get('/health')).json()).toMatchObject({ demo: false });
   expect((await server.get('/demo/accounts')).status).toBe(404);
-  expect(await (await server.get('/openapi.json')).text()).not.toContain('"/demo/');
+  const { paths } = await (await server.get('/openapi.json')).json();
+  expect(Object.keys(paths).filter((path) => /^\/(demo|health)/.test(path))).toEqual(['/health']);
 
   const backup = run(['backup', join(await scratchFolder(), 'saved'), '--data', data], env);
   if (postgresUrl) expect((await backup).code).toBe(0);
