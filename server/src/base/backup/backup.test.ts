@@ -3,7 +3,8 @@ import { mkdir, readdir, readFile, stat, truncate, writeFile } from 'node:fs/pro
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
-import { postgresUrl, scratchFolder, scratchPostgres } from '../../testing/scratch';
+import { postgresUrl } from '../../testing/postgres';
+import { scratchFolder, scratchPostgres } from '../../testing/scratch';
 import { openDatabase } from '../database/database';
 import { dumpTables } from './dump-tables';
 import { loadTables } from './load-tables';

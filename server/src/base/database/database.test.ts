@@ -2,7 +2,8 @@ import { sql } from 'drizzle-orm';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { isDiskFull, isUnavailable, openDatabase, violatedConstraint } from './database';
 import { knownMigrations } from './migrations';
-import { administer, postgresUrl, scratchPostgres } from '../../testing/scratch';
+import { administer, postgresUrl } from '../../testing/postgres';
+import { scratchPostgres } from '../../testing/scratch';
 
 async function open(url?: string) {
   const database = await openDatabase(url ? { url } : { memory: true });

@@ -5,7 +5,8 @@ import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { openDatabase } from './database';
-import { postgresUrl, scratchFolder } from '../../testing/scratch';
+import { postgresUrl } from '../../testing/postgres';
+import { scratchFolder } from '../../testing/scratch';
 
 vi.mock('node:fs', async (original) => {
   const fs = await original();
