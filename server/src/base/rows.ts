@@ -1,3 +1,5 @@
+import { eq, sql } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from './database/database';
 
 /** The row of a query that cannot come back empty, such as an insert. */
@@ -21,5 +23,21 @@ export function prepared<Rows>(build: (db: Db) => Preparable<Rows>) {
     const query = built.get(db._.session) ?? build(db).prepare(name);
     built.set(db._.session, query);
     return query.execute(values);
+  };
+}
+
+/** Prepared reads of a table by id. Each gives that one row, or none. */
+export function rowsById<Table extends PgTable & { id: PgColumn }>(table: Table) {
+  const source: PgTable = table;
+  const select = (db: Db) =>
+    db
+      .select()
+      .from(source)
+      .where(eq(table.id, sql.placeholder('id')));
+  const read = prepared(select);
+  const lock = prepared((db) => select(db).for('no key update'));
+  return {
+    read: (db: Db, id: string): Promise<Table['$inferSelect'][]> => read(db, { id }),
+    lock: (db: Db, id: string): Promise<Table['$inferSelect'][]> => lock(db, { id }),
   };
 }

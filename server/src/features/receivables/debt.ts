@@ -4,10 +4,10 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Member } from '../../base/actor';
 import type { Context } from '../../base/context';
 import { refuse, refuseField } from '../../base/refusal';
-import { businesses } from '../../base/tables/accounts';
 import { ledgerLines } from '../../base/tables/ledger';
 import type { Receivable } from '../../base/tables/receivables';
 import { type Transfer, transfers } from '../../base/tables/transfers';
+import { lockBusiness } from '../accounts/business/rows';
 import { paySurplus } from '../credit/pay-surplus';
 import { balanceOf } from '../ledger/balance';
 import { post } from '../ledger/post';
@@ -22,11 +22,7 @@ export const debtOf = (ctx: Context, supplierId: string) =>
 
 /** Makes all that draws on one supplier's debt take turns. */
 export async function lockDebt(ctx: Context, supplierId: string): Promise<Paise> {
-  await ctx.db
-    .select({ id: businesses.id })
-    .from(businesses)
-    .where(eq(businesses.id, supplierId))
-    .for('no key update');
+  await lockBusiness(ctx, supplierId);
   return debtOf(ctx, supplierId);
 }
 

@@ -3,7 +3,6 @@ import { and, eq, isNull, lte, ne, not } from 'drizzle-orm';
 import type { Context } from '../../base/context';
 import { deadline } from '../../base/jobs';
 import { only } from '../../base/rows';
-import { businesses } from '../../base/tables/accounts';
 import {
   earlyPaymentRequests,
   type Payout,
@@ -12,6 +11,7 @@ import {
   receivables,
 } from '../../base/tables/receivables';
 import type { Transfer } from '../../base/tables/transfers';
+import { readBusiness } from '../accounts/business/rows';
 import { clearArrears } from '../credit/clear-arrears';
 import { post } from '../ledger/post';
 import { voidTransfer } from '../transfers/settle-transfer';
@@ -58,7 +58,7 @@ async function completePayout(
 ): Promise<void> {
   const paid_on = transfer?.value_date ?? ctx.today;
   const { fee, net_amount } = payout;
-  const payee = only(await ctx.db.select().from(businesses).where(eq(businesses.id, receivable.supplier_id)));
+  const payee = await readBusiness(ctx, receivable.supplier_id);
   const bank = transfer && {
     bank_account_last4: payee.bank_account_last4,
     bank_reference: transfer.utr ?? transfer.provider_reference,

@@ -1,11 +1,10 @@
 import { INDIA, type Role } from '@agri/core/rules/businesses';
 import type { Place } from '@agri/core/rules/places';
-import { and, eq, or, type SQL } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import { alias, type PgColumn } from 'drizzle-orm/pg-core';
 import type { Actor } from '../../base/actor';
 import type { Context } from '../../base/context';
 import { refuse, refuseField } from '../../base/refusal';
-import { only } from '../../base/rows';
 import { type Business, businesses } from '../../base/tables/accounts';
 import { ownAddress } from '../lots/listing-terms';
 import { readSettings } from '../settings/store';
@@ -20,15 +19,15 @@ export const partyColumns = {
   supplier: { legal_name: suppliers.legal_name, type: suppliers.type, district: suppliers.district },
 };
 
-/** One record, if the actor is staff or a party to it. */
-export function visibleTo(
-  actor: Actor,
-  table: Record<'id' | 'buyer_id' | 'supplier_id', PgColumn>,
-  id: string,
-): SQL | undefined {
-  if (actor.user.staff) return eq(table.id, id);
-  const own = actor.business?.id ?? refuse('not_found');
-  return and(eq(table.id, id), or(eq(table.buyer_id, own), eq(table.supplier_id, own)));
+const party = sql`${sql.placeholder('party')}::uuid`;
+
+/** One record, if the reader is staff or a party to it. `askedFor` gives its placeholders' values. */
+export function oneVisible(table: Record<'id' | 'buyer_id' | 'supplier_id', PgColumn>): SQL {
+  return sql`${table.id} = ${sql.placeholder('id')} and (${party} is null or ${party} in (${table.buyer_id}, ${table.supplier_id}))`;
+}
+
+export function askedFor(actor: Actor, id: string) {
+  return { id, party: actor.user.staff ? null : (actor.business?.id ?? refuse('not_found')) };
 }
 
 export function sideOf(actor: Actor, record: { buyer_id: string }): Side {
@@ -38,10 +37,6 @@ export function sideOf(actor: Actor, record: { buyer_id: string }): Side {
 
 export function requireSide(side: Side, needed: Role): void {
   if (side !== needed) refuse('other_side_only', { context: needed });
-}
-
-export async function readBusiness(ctx: Context, id: string): Promise<Business> {
-  return only(await ctx.db.select().from(businesses).where(eq(businesses.id, id)));
 }
 
 type Identity = Pick<Business, 'id' | 'pan' | 'bank_account_digest'>;

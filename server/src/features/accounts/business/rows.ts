@@ -1,11 +1,17 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../../base/context';
 import { found } from '../../../base/refusal';
-import { only } from '../../../base/rows';
+import { only, rowsById } from '../../../base/rows';
 import { type Business, businesses } from '../../../base/tables/accounts';
 
+const byId = rowsById(businesses);
+
+export async function readBusiness(ctx: Context, id: string): Promise<Business> {
+  return found(await byId.read(ctx.db, id));
+}
+
 export async function lockBusiness(ctx: Context, id: string): Promise<Business> {
-  return found(await ctx.db.select().from(businesses).where(eq(businesses.id, id)).for('no key update'));
+  return found(await byId.lock(ctx.db, id));
 }
 
 export async function updateBusiness(

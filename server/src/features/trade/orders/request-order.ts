@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Read } from '@agri/core/contract/index';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import { type Member, requireRole } from '../../../base/actor';
 import type { Context } from '../../../base/context';
 import { found, refuse, refuseField } from '../../../base/refusal';
+import { prepared } from '../../../base/rows';
 import { businesses } from '../../../base/tables/accounts';
 import { commodities } from '../../../base/tables/catalogue';
 import { lots } from '../../../base/tables/lots';
@@ -14,6 +15,16 @@ import { offerOf, tellOfOffer } from './negotiate';
 import { openOrder } from './open-order';
 import { requireOrderingOpen } from './ordering-pause';
 
+const lotOnOffer = prepared((db) =>
+  db
+    .select({ lot: lots, supplier: businesses, commodity: commodities })
+    .from(lots)
+    .innerJoin(businesses, eq(businesses.id, lots.supplier_id))
+    .innerJoin(commodities, eq(commodities.id, lots.commodity_id))
+    .where(and(eq(lots.id, sql.placeholder('id')), ne(lots.status, 'draft')))
+    .for('share', { of: lots }),
+);
+
 /** A live lot is its supplier's standing offer, so a request at its price needs no answer. */
 export async function requestOrder(
   ctx: Context,
@@ -23,15 +34,7 @@ export async function requestOrder(
   requireRole(actor, 'buyer');
   const { business: buyer } = actor;
   const { qty, offer_price } = input;
-  const { lot, supplier, commodity } = found(
-    await ctx.db
-      .select({ lot: lots, supplier: businesses, commodity: commodities })
-      .from(lots)
-      .innerJoin(businesses, eq(businesses.id, lots.supplier_id))
-      .innerJoin(commodities, eq(commodities.id, lots.commodity_id))
-      .where(and(eq(lots.id, input.lot_id), ne(lots.status, 'draft')))
-      .for('share', { of: lots }),
-  );
+  const { lot, supplier, commodity } = found(await lotOnOffer(ctx.db, { id: input.lot_id }));
   if (lot.status === 'withdrawn') refuse('lot_off_market');
   requireFitToTrade(buyer, supplier);
   if (qty > lot.qty_available) refuseField('qty', 'above_available', { available: lot.qty_available });

@@ -1,28 +1,34 @@
 import type { Read } from '@agri/core/contract/index';
-import type { Day } from '@agri/core/rules/dates';
-import { and, eq } from 'drizzle-orm';
+import { type Day, momentOf } from '@agri/core/rules/dates';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Actor, Member } from '../../../base/actor';
 import type { Context } from '../../../base/context';
 import { ensureClear, refuse, refuseField } from '../../../base/refusal';
-import { only } from '../../../base/rows';
+import { only, prepared, rowsById } from '../../../base/rows';
 import { type Order, orders, type Payment, payments } from '../../../base/tables/trade';
 import { type Transfer, transfers } from '../../../base/tables/transfers';
 import { drawForOrder } from '../../credit/draw-for-order';
 import { post } from '../../ledger/post';
 import { askProvider, startTransfer } from '../../transfers/start-transfer';
 import { lockOrder } from '../orders/find-order';
-import { moveOrder, whyNotMove } from '../orders/move-order';
+import { amendOrder, moveOrder, whyNotMove } from '../orders/move-order';
+import { pardonStrike } from '../orders/ordering-pause';
 import { recordRefund } from '../orders/record-refund';
 import { tellSide } from '../orders/tell-side';
 import { requireSide } from '../parties';
 
-export async function paymentUnderWay(ctx: Context, order: Order) {
-  const [underWay] = await ctx.db
+const ordersById = rowsById(orders);
+const paymentsById = rowsById(payments);
+const unsettledOf = prepared((db) =>
+  db
     .select({ id: payments.id, transfer: transfers })
     .from(payments)
     .innerJoin(transfers, eq(transfers.id, payments.transfer_id))
-    .where(and(eq(payments.order_id, order.id), eq(payments.status, 'created')));
-  return underWay;
+    .where(and(eq(payments.order_id, sql.placeholder('id')), eq(payments.status, 'created'))),
+);
+
+export async function paymentUnderWay(ctx: Context, { id }: Order) {
+  return (await unsettledOf(ctx.db, { id }))[0];
 }
 
 async function markPaid(
@@ -76,13 +82,13 @@ export async function payOrder(
 
   const tenor = input.tenor_days ?? refuseField('tenor_days', 'required');
   if (!input.accept_terms) refuseField('accept_terms', 'terms_not_accepted');
-  await drawForOrder(ctx, actor, order, tenor);
+  await drawForOrder(ctx, actor, order, tenor, input.expected_cost);
   await markPaid(ctx, actor, order, method, ctx.today);
   return record({ status: 'captured', transfer_id: null });
 }
 
 export async function readPayment(ctx: Context, id: string): Promise<Payment> {
-  return only(await ctx.db.select().from(payments).where(eq(payments.id, id)));
+  return only(await paymentsById.read(ctx.db, id));
 }
 
 async function refundLateMoney(
@@ -102,10 +108,15 @@ async function refundLateMoney(
   await tellSide(ctx, order, 'buyer', { kind: 'late_money_refunded', params: { amount }, urgent: true });
 }
 
+/** Money that was in the bank before the cancellation was not missed, however late staff confirm it. */
+async function creditForPaying(ctx: Context, order: Order, paid_on: Day): Promise<void> {
+  if (!order.cancelled_at || order.cancelled_at <= momentOf(paid_on)) return;
+  await amendOrder(ctx, order, { paid_on });
+  if (order.cancel_cause === 'missed_payment') await pardonStrike(ctx, order);
+}
+
 export async function paymentSettled(ctx: Context, transfer: Transfer): Promise<void> {
-  const order = only(
-    await ctx.db.select().from(orders).where(eq(orders.id, transfer.subject_id)).for('no key update'),
-  );
+  const order = only(await ordersById.lock(ctx.db, transfer.subject_id));
   const { status, value_date, amount } = transfer;
   await ctx.db
     .update(payments)
@@ -116,6 +127,7 @@ export async function paymentSettled(ctx: Context, transfer: Transfer): Promise<
     if (transfer.failure_reason)
       await tellSide(ctx, order, 'buyer', { kind: 'payment_not_received', params: { amount }, urgent: true });
   } else if (order.status === 'cancelled') {
+    await creditForPaying(ctx, order, value_date);
     await refundLateMoney(ctx, order, transfer);
   } else {
     await markPaid(ctx, null, order, 'gateway', value_date);

@@ -1,11 +1,13 @@
 import { eq } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
-import { orders, payments } from '../../../base/tables/trade';
+import { transact } from '../../../base/context';
+import { orderingStrikes, orders, payments } from '../../../base/tables/trade';
 import { confirmTransfer } from '../../../demo/steps/payouts';
 import { grantCredit } from '../../../demo/steps/underwriting';
 import { openChanaLot } from '../../../testing/chana-lot';
 import { postgresUrl } from '../../../testing/postgres';
 import { race, startTwin } from '../../../testing/races';
+import { saveSettings } from '../../settings/store';
 
 const ON_CREDIT = { method: 'working_capital', tenor_days: 30, accept_terms: true };
 
@@ -62,6 +64,32 @@ test('a transfer under way holds the cancellation off once, and money that comes
   expect(
     (await stage.staff.call('GET /ops/transfers', { query: { stage: 'to_export' } })).items,
   ).toMatchObject([{ purpose: 'refund', amount: '307150.00' }]);
+});
+
+test.each([
+  ['2027-01-07', { on_time: 1, cleared: true }],
+  ['2027-01-14', { on_time: 0, cleared: false }],
+])(
+  'money confirmed after the cancellation counts from %s, when it arrived',
+  async (arrivedOn, { on_time, cleared }) => {
+    const { stage, buyer, pay } = await toPay({ bankTransfers: true });
+    const { transfer_id } = (await pay()).body;
+    await stage.advance(8 * 24);
+    await confirmTransfer(stage, buyer, transfer_id, arrivedOn);
+    expect((await buyer.call('GET /credit-history')).items.at(-1)).toMatchObject({ due: 1, on_time });
+    const [strike] = await stage.db.select().from(orderingStrikes);
+    expect(strike.cleared_at !== null).toBe(cleared);
+  },
+);
+
+test('a draw is refused if its cost is no longer what the key facts showed', async () => {
+  const { stage, buyer, order, pay } = await toPay();
+  await grantCredit(stage, buyer, '500000');
+  const [facts] = (await buyer.call('GET /orders/:id/working-capital', { params: { id: order.id } })).tenors;
+  await transact(stage.services, (ctx) => saveSettings(ctx, { draw_rate: 18_00 }));
+  expect((await pay({ ...ON_CREDIT, expected_cost: facts.total_cost })).body.code).toBe('loan_cost_changed');
+  expect((await buyer.call('GET /credit-line')).used).toBe('0.00');
+  expect((await pay({ ...ON_CREDIT, expected_cost: '4544.14' })).body.status).toBe('captured');
 });
 
 test.runIf(postgresUrl)(

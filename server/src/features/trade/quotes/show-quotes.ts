@@ -8,7 +8,7 @@ import { found, obstacle, offer } from '../../../base/refusal';
 import { orders, quotes, requirements } from '../../../base/tables/trade';
 import { showProofs } from '../../lots/proof-copies';
 import { supplierRecords } from '../../lots/supplier-records';
-import { buyers, partyColumns, sideOf, suppliers, visibleTo } from '../parties';
+import { askedFor, buyers, oneVisible, partyColumns, sideOf, suppliers } from '../parties';
 import { quoteAsOfNow, stillOpen, whyNotOpen } from './quote-rows';
 
 function quoteRows(ctx: Context, where: SQL | undefined) {
@@ -66,7 +66,9 @@ async function present(ctx: Context, actor: Actor, rows: Awaited<ReturnType<type
 }
 
 export async function showQuote(ctx: Context, actor: Actor, id: string) {
-  return found(await present(ctx, actor, await quoteRows(ctx, visibleTo(actor, quotes, id))));
+  return found(
+    await present(ctx, actor, await quoteRows(ctx, oneVisible(quotes)).execute(askedFor(actor, id))),
+  );
 }
 
 async function listBy(
