@@ -25,7 +25,7 @@ import { useLotActions } from './useLotActions';
 
 function Summary({ lot }: { lot: OwnLotDetail }) {
   const { t } = useTranslation();
-  const { rupees, day } = useFormats();
+  const { rupees } = useFormats();
   return (
     <>
       <Row gap="md">
@@ -52,7 +52,7 @@ function Summary({ lot }: { lot: OwnLotDetail }) {
         <Fact icon="location-outline" label={`${lot.location.line}, ${t('common.place', lot.location)}`} />
         <Fact
           icon="checkmark-done-outline"
-          label={`${t('selling.stock.lastConfirmed')} ${day(lot.stock_confirmed_at)}`}
+          label={t('selling.stock.lastConfirmed', { on: lot.stock_confirmed_at })}
         />
       </Stack>
     </>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { OwnLotRow } from '@/api/own-lots';
 import { sizes, space } from '@/constants/theme';
-import { Hint, Icon, IconButton, Stack, Touchable } from '../common';
+import { Hint, Icon, IconButton, Row, Stack, Touchable } from '../common';
 import { LotCard } from '../lots/LotCard';
 import { LotChips } from './LotChips';
 
@@ -26,7 +26,7 @@ export function OwnLotCard({ lot, selected, onPress, onMenu }: Props) {
         lot={lot}
         price={lot.ask_price}
         priceNote={t('selling.yourAsk')}
-        corner={<Hint style={styles.name}>{name}</Hint>}
+        corner={<View style={styles.underCorner} />}
         selected={selected}
         onPress={onPress}
       >
@@ -36,7 +36,12 @@ export function OwnLotCard({ lot, selected, onPress, onMenu }: Props) {
               ? t('selling.left', { left, all: left + hundredths(lot.qty_sold) })
               : t('selling.onOffer', { qty_available: left, buyer_price: lot.buyer_price })}
           </Hint>
-          <LotChips lot={lot} />
+          <Row align="flex-end" gap="xs">
+            <Stack grow>
+              <LotChips lot={lot} />
+            </Stack>
+            <Hint>{name}</Hint>
+          </Row>
         </Stack>
       </LotCard>
       {/* Beside the card rather than in it, since a button cannot hold another. */}
@@ -69,7 +74,7 @@ export function OwnLotCard({ lot, selected, onPress, onMenu }: Props) {
 }
 
 const styles = StyleSheet.create({
-  name: { marginTop: space.xs, marginRight: space.xl + space.xs, flexShrink: 0 },
+  underCorner: { width: space.xl },
   corner: { position: 'absolute', top: 0, right: 0 },
   tick: { width: sizes.target, height: sizes.target, alignItems: 'center', justifyContent: 'center' },
 });

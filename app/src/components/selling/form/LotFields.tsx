@@ -2,6 +2,7 @@ import { MAX_PROOFS } from '@agri/core/rules/lots';
 import { GRADES } from '@agri/core/rules/quality';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { OwnLotDetail } from '@/api/own-lots';
 import { IconRow, Row } from '../../common';
 import { ChoiceField, CommodityField, type Form, PlaceField, RupeesField, TextField } from '../../forms';
@@ -41,12 +42,13 @@ export function LotFields({ form, lot }: { form: Form<LotValues>; lot?: OwnLotDe
           hint={lot?.quoted ? t('lots.form.commodityLocked') : undefined}
           {...form.field('commodity_id')}
         />
-        <ChoiceField
-          grow
-          label={t('common.gradeLabel')}
-          options={GRADES.map((grade) => ({ value: grade, label: t('common.grade', { grade }) }))}
-          {...form.field('grade')}
-        />
+        <View style={styles.grade}>
+          <ChoiceField
+            label={t('common.gradeLabel')}
+            options={GRADES.map((grade) => ({ value: grade, label: t('common.grade', { grade }) }))}
+            {...form.field('grade')}
+          />
+        </View>
       </Row>
       <QuantityField form={form} />
       <RupeesField label={t('lots.form.ask')} unit={t('common.perQuintal')} {...form.field('ask_price')} />
@@ -57,3 +59,5 @@ export function LotFields({ form, lot }: { form: Form<LotValues>; lot?: OwnLotDe
     </>
   );
 }
+
+const styles = StyleSheet.create({ grade: { width: '36%' } });

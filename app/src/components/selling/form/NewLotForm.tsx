@@ -40,6 +40,8 @@ function OneLot({ initial, keptAs, another, onAnother, onListed, onClose }: Roun
           (await list.send({ body: { ...detailsOf(values), id, status } })).number,
         );
         announce(t(status === 'live' ? 'lots.form.published' : 'lots.form.drafted', { lot }));
+        // Forgets the kept form first, or the next lot's would bring it back.
+        form.reset();
         onListed(values);
       } catch (error) {
         // The supplier is now told of the first lot, so a further try is meant as a second.

@@ -1,3 +1,4 @@
+import { parseDecimal } from '@agri/core/rules/decimal';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, space } from '@/constants/theme';
@@ -48,7 +49,7 @@ export function QuantityField({ form }: { form: Form<LotValues> }) {
         <Text ink="secondary">=</Text>
         <View style={styles.product}>
           <Text bold ink="action" align="center">
-            {t('common.qtl', { qty: qty || 0 })}
+            {t('common.qtl', { qty: parseDecimal(qty) ?? 0 })}
           </Text>
         </View>
       </Row>

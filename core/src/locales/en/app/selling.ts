@@ -50,7 +50,7 @@ export const selling = {
     why: 'Buyers see when you last confirmed it.',
     confirmed_one: 'Stock confirmed for {{count}} lot',
     confirmed_other: 'Stock confirmed for {{count}} lots',
-    lastConfirmed: 'Stock confirmed',
+    lastConfirmed: 'Stock confirmed on {{on, day}}',
     history: 'Stock history',
     causes: {
       listed: 'Listed',

@@ -48,7 +48,7 @@ export const selling = {
     why: 'खरीदारों को दिखता है कि आपने आखिरी पुष्टि कब की।',
     confirmed_one: '{{count}} लॉट के स्टॉक की पुष्टि हुई',
     confirmed_other: '{{count}} लॉट के स्टॉक की पुष्टि हुई',
-    lastConfirmed: 'स्टॉक की आखिरी पुष्टि',
+    lastConfirmed: 'स्टॉक की पुष्टि {{on, day}} को हुई',
     history: 'स्टॉक का हिसाब',
     causes: {
       listed: 'लॉट डाला',
