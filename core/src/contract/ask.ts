@@ -9,6 +9,7 @@ export function field<Value>(rule: rules.FieldRule<Value>) {
     const read = rule(typed);
     if ('value' in read) return read.value;
     context.addIssue({ code: 'custom', params: read });
+    // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- zod's way of saying that there is no value
     return z.NEVER;
   });
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Endpoints } from './endpoint';
 import * as tell from './tell';
 
-export const commodity = z.object({
+const commodity = z.object({
   id: z.string(),
   category: z.string(),
   name_en: z.string(),

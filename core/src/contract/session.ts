@@ -7,7 +7,7 @@ import * as ask from './ask';
 import { type Endpoints, SCOPES } from './endpoint';
 import * as tell from './tell';
 
-export const user = z.object({
+const user = z.object({
   id: tell.id,
   phone: z.string(),
   language: z.enum(LANGUAGE_CODES),
@@ -40,7 +40,7 @@ export const ownBusiness = z.object({
   deletion_requested_at: tell.moment.nullable(),
 });
 
-export const me = z.object({
+const me = z.object({
   user,
   business: ownBusiness.nullable(),
   now: tell.moment,

@@ -3,7 +3,7 @@ import { type BasisPoints, HUNDRED_PERCENT, type Paise, RUPEE, worth } from './m
 import { gstOn } from './tax';
 import { type Kilograms, QUINTAL } from './weight';
 
-export const WAIVER_MARGIN: BasisPoints = 800;
+const WAIVER_MARGIN: BasisPoints = 800;
 
 /** The supplier's price grossed up by the margin, rounded up to the rupee. */
 export function buyerPriceFor(supplierPrice: Paise, margin: BasisPoints): Paise {

@@ -58,7 +58,12 @@ export function deadline<Table extends PgTable & { id: PgColumn }>(
 
 /** A job that is one transaction, such as clearing out old rows. */
 export function chore(name: string, work: (ctx: Context) => Promise<unknown>): Job {
-  return { name, run: async (services) => void (await transact(services, work)) };
+  return {
+    name,
+    run: async (services) => {
+      await transact(services, work);
+    },
+  };
 }
 
 /** Gives a function that runs every job once, in order, after any round that is still going. */

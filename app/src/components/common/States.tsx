@@ -83,7 +83,7 @@ export function Awaiting({ query }: { query: Loadable<unknown> }) {
 }
 
 /** A saved answer outlives a failed refetch, unless the record has gone. */
-export function dataOf<Data>({ data, error }: Loadable<Data>): Data | undefined {
+function dataOf<Data>({ data, error }: Loadable<Data>): Data | undefined {
   return error?.status === 404 ? undefined : data;
 }
 

@@ -1,6 +1,6 @@
 export { AttachmentsField } from './AttachmentsField';
 export { Checkbox } from './Checkbox';
-export { ChoiceField, ChoiceSheet, MultiChoiceField } from './ChoiceField';
+export { ChoiceField, ChoiceSheet } from './ChoiceField';
 export { CommoditiesField, CommodityField } from './CommodityField';
 export { DateField, MomentField } from './DateField';
 export { Field } from './Field';

@@ -37,9 +37,9 @@ export function PaymentForm({ order, onPaid }: { order: BuyersOrder; onPaid: () 
       })
       .then(
         ({ status }) => {
-          if (status === 'failed') return setFailed(true);
+          setFailed(status === 'failed');
           if (status === 'captured') announce(t('payments.paid', { total }));
-          onPaid();
+          if (status !== 'failed') onPaid();
         },
         // The refusal shows above the button.
         () => undefined,

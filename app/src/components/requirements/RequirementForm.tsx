@@ -1,7 +1,6 @@
 import { addDays } from '@agri/core/rules/dates';
 import { shortDecimal } from '@agri/core/rules/decimal';
 import { bulkQuantityRule, dayRule, priceRule } from '@agri/core/rules/fields';
-import type { Place } from '@agri/core/rules/places';
 import { GRADES } from '@agri/core/rules/quality';
 import { LONGEST_WINDOW_DAYS } from '@agri/core/rules/trading';
 import { useState } from 'react';
@@ -44,7 +43,7 @@ export function RequirementForm({ posted }: { posted?: Extract<Requirement, { vi
       target_price: posted?.target_price ? shortDecimal(posted.target_price) : '',
       window_start: posted?.window_start ?? today,
       window_end: posted?.window_end ?? addDays(today, USUAL_WINDOW_DAYS),
-      location: posted?.location as Place | undefined,
+      location: posted?.location,
     },
     rules: {
       commodity_id: chosen,

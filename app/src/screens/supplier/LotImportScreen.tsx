@@ -50,8 +50,8 @@ export default function LotImportScreen() {
 
   async function choose() {
     const files = await chooseFiles('file', ['sheet']).catch(() => 'denied' as const);
-    if (files === 'denied') return announce(t('common.files.filesDenied'));
-    const [file] = files;
+    if (files === 'denied') announce(t('common.files.filesDenied'));
+    const [file] = files === 'denied' ? [] : files;
     if (!file) return;
     setChosen({ file, key: newKey() });
     listing.reset();

@@ -56,8 +56,9 @@ const CONTENT_SECURITY = {
 
 export async function createHttpServer(services: Services, routes: Route[]): Promise<FastifyInstance> {
   const { config } = services;
+  const loggerInstance: FastifyBaseLogger = services.log;
   const server = Fastify({
-    loggerInstance: services.log as FastifyBaseLogger,
+    loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustProxy,
     bodyLimit: MAX_BODY_BYTES,

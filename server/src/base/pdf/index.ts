@@ -1,6 +1,6 @@
 import type { Paper } from './paper';
 
-export type { Block, LabelledValue, Paper } from './paper';
+export type { Block, Paper } from './paper';
 
 /** pdfkit and the fonts load with the first PDF, so that the server starts without them. */
 export async function renderPdf(paper: Paper): Promise<Buffer> {

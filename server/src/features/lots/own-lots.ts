@@ -42,7 +42,7 @@ export function whyNoMoreProofs(count: number): Obstacle | null {
   return count > MAX_PROOFS ? obstacle('lot_has_enough_proofs', { max: MAX_PROOFS }) : null;
 }
 
-export const proofsThatAre = (ctx: Context, status: QualityProof['status']) =>
+const proofsThatAre = (ctx: Context, status: QualityProof['status']) =>
   ctx.db.$count(qualityProofs, and(eq(qualityProofs.lot_id, lots.id), eq(qualityProofs.status, status)));
 
 export async function ownLotRows(ctx: Context, where: SQL | undefined, limit = 1) {

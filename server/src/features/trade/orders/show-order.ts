@@ -50,7 +50,7 @@ function summarise(
   };
 }
 
-export const activeOrders = (ctx: Context) =>
+const activeOrders = (ctx: Context) =>
   sql`(${isNull(orders.closed_at)} and (${ne(orders.status, 'quoted')} or ${gt(orders.expires_at, ctx.now)}))`;
 
 export async function listOrders(ctx: Context, { business }: Member, query: Read<'GET /orders', 'query'>) {
