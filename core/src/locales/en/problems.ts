@@ -55,6 +55,7 @@ export const problems = {
   phone_taken: 'This number already belongs to another account.',
   wrong_sms_code: 'That code is not right. Check the SMS and try again.',
   spent_sms_code: 'That code can no longer be used. Ask for a new one.',
+  type_delete: 'Type DELETE, in capital letters.',
 };
 
 export type ProblemCode = keyof typeof problems;

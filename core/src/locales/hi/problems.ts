@@ -53,4 +53,5 @@ export const problems = {
   phone_taken: 'यह नंबर किसी और खाते में दर्ज है।',
   wrong_sms_code: 'यह कोड सही नहीं है। SMS देखकर फिर लिखें।',
   spent_sms_code: 'यह कोड अब नहीं चलेगा। नया कोड मँगाएँ।',
+  type_delete: 'अंग्रेज़ी के बड़े अक्षरों में DELETE लिखें।',
 };

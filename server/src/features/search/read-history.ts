@@ -7,6 +7,13 @@ import { businesses, users } from '../../base/tables/accounts';
 import { auditLog, auditReasons } from '../../base/tables/system';
 import { type Params, say } from '../../base/words';
 
+function authorOf(language: Language, row: { phone: string | null; business_name: string | null }) {
+  if (row.business_name !== null || row.phone === null) return { staff_phone: null };
+  // An account that was deleted has a mark in place of its phone.
+  if (row.phone.startsWith('+')) return { staff_phone: row.phone };
+  return { staff_phone: null, business_name: say(language, 'privacy.formerUser') };
+}
+
 export async function readHistory(
   ctx: Context,
   language: Language,
@@ -31,7 +38,7 @@ export async function readHistory(
   const worded = rows.map((row) => ({
     ...row,
     text: say(language, `events.${row.event}`, row.details as Params),
-    staff_phone: row.business_name === null ? row.phone : null,
+    ...authorOf(language, row),
   }));
   return paging.pageOf(worded, (row) => [row.id]);
 }
