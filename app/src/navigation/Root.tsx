@@ -88,6 +88,7 @@ function SignedIn() {
       ) : (
         <Navigator base="BusinessSetup">
           <Screens.Screen name="BusinessSetup" component={SCREENS.BusinessSetup.component} />
+          <Screens.Screen name="DeleteData" component={SCREENS.DeleteData.component} />
         </Navigator>
       )}
     </SessionProvider>

@@ -22,6 +22,7 @@ export const TOOLS = {
   search: 'ops',
   loan_book: 'credit',
   reports: 'finance',
+  archive: 'finance',
   settings: 'admin',
   staff: 'admin',
 } as const;

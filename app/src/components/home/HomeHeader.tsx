@@ -8,6 +8,7 @@ import { useAppNavigation } from '@/navigation/routes';
 import { Hint, IconButton, Row, Segments, Stack, Text, VerifiedMark } from '../common';
 import { frame } from '../common/frame';
 import { OfflineBanner } from '../common/OfflineBanner';
+import { DeletionBanner } from '../privacy/DeletionBanner';
 import { OpenActions } from './OpenActions';
 import { VerificationBanner } from './VerificationBanner';
 
@@ -49,6 +50,7 @@ export function HomeHeader() {
         </View>
       </Row>
       <OfflineBanner />
+      <DeletionBanner />
       <VerificationBanner />
       <OpenActions actions={home?.open_actions ?? []} />
     </View>

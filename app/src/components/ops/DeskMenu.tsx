@@ -37,6 +37,7 @@ const ICONS: Record<Desk, IconName> = {
   search: 'search-outline',
   loan_book: 'book-outline',
   reports: 'bar-chart-outline',
+  archive: 'archive-outline',
   settings: 'settings-outline',
   staff: 'people-outline',
 };

@@ -6,6 +6,7 @@ declare module '../routes' {
     BusinessSetup: undefined;
     Inbox: undefined;
     BankDetails: undefined;
+    DeleteData: undefined;
   }
 }
 
@@ -13,4 +14,5 @@ export const accountScreens = {
   BusinessSetup: { path: 'setup', component: lazy(() => import('@/screens/auth/BusinessSetupScreen')) },
   Inbox: { path: 'inbox', component: lazy(() => import('@/screens/profile/InboxScreen')) },
   BankDetails: { path: 'bank', component: lazy(() => import('@/screens/profile/BankDetailsScreen')) },
+  DeleteData: { path: 'delete-data', component: lazy(() => import('@/screens/profile/DeleteDataScreen')) },
 } satisfies Screens;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useBusinessProfile } from '@/api/accounts';
 import { signOut } from '@/api/sign-in';
 import { SetupForm } from '@/components/accounts/setup/SetupForm';
-import { IconButton, Loaded, Page } from '@/components/common';
+import { IconButton, Loaded, Page, Row } from '@/components/common';
 import { useSession } from '@/context/session';
 import { useAppNavigation } from '@/navigation/routes';
 
@@ -27,12 +27,22 @@ function BusinessDetails() {
 
 export default function BusinessSetupScreen() {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   if (useSession().business) return <BusinessDetails />;
   return (
     <Page
       title={t('accounts.setup.title')}
       onBack={null}
-      aside={<IconButton icon="log-out-outline" label={t('common.signOut')} onPress={signOut} />}
+      aside={
+        <Row gap="none">
+          <IconButton
+            icon="trash-outline"
+            label={t('privacy.title')}
+            onPress={() => navigation.navigate('DeleteData')}
+          />
+          <IconButton icon="log-out-outline" label={t('common.signOut')} onPress={signOut} />
+        </Row>
+      }
     >
       <SetupForm />
     </Page>

@@ -1,5 +1,6 @@
 import type { Desk } from '@agri/core/rules/desks';
 import type { ComponentType } from 'react';
+import ArchiveDesk from './ArchiveDesk';
 import BankChangesDesk from './BankChangesDesk';
 import CreditDesk from './CreditDesk';
 import DisputesDesk from './DisputesDesk';
@@ -38,6 +39,7 @@ export const DESKS: Record<Desk, ComponentType> = {
   search: SearchDesk,
   loan_book: LoanBookDesk,
   reports: ReportsDesk,
+  archive: ArchiveDesk,
   settings: SettingsDesk,
   staff: StaffDesk,
 };

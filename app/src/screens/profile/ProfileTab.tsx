@@ -53,6 +53,14 @@ export default function ProfileTab() {
           title={t('common.signOut')}
           onPress={() => setSheet('signOut')}
         />
+        <Divider />
+        <IconRow
+          icon="trash-outline"
+          tone="error"
+          title={t('privacy.title')}
+          hint={t('privacy.hint')}
+          onPress={() => navigation.navigate('DeleteData')}
+        />
       </Card>
       {sheet === 'sms' && <SmsChoicesSheet onClose={close} />}
       {sheet === 'signOut' && (

@@ -82,6 +82,7 @@ export const shell = {
     insurance: 'Insurance',
     tickets: 'Tickets',
     search: 'Search',
+    archive: 'Archive',
     loan_book: 'Loan book',
     reports: 'Reports',
     settings: 'Settings',

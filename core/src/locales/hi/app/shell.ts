@@ -82,6 +82,7 @@ export const shell = {
     insurance: 'बीमा',
     tickets: 'टिकट',
     search: 'खोज',
+    archive: 'अभिलेख',
     loan_book: 'लोन बही',
     reports: 'रिपोर्ट',
     settings: 'सेटिंग',
