@@ -128,7 +128,10 @@ test('Profile: details, SMS choices, a change of bank account and signing out', 
   await page.getByText('Business details').click();
   await fill(page, { 'Legal name': 'Another Farm' });
   await expect(page.getByText(/is verified again/)).toBeVisible();
-  await fill(page, { 'Legal name': 'Hariyali Farm', District: 'Dewas' });
+  await fill(page, { 'Legal name': 'Hariyali Farm' });
+  await expect(page.getByText(/is verified again/)).toBeHidden();
+  await fill(page, { District: 'Dewas' });
+  await expect(page.getByText(/is verified again/)).toBeVisible();
   await button(page, 'Save').click();
   await expect(page.getByText('Farmer · Dewas, Madhya Pradesh')).toBeVisible();
 

@@ -47,5 +47,18 @@ export function rolesProblem({ country, roles, no_gstin }: Declared): Problem | 
   return no_gstin && roles.includes('buyer') ? { problem: 'buyer_needs_gstin' } : undefined;
 }
 
-/** The details that staff check against the papers, so that changing one needs a fresh verification. */
-export const VERIFIED_DETAILS = ['legal_name', 'pan', 'gstin', 'tax_id', 'country'] as const;
+/**
+ * The details that staff check against the papers, so that changing one needs a fresh verification.
+ * The address is among them because credit pays only for goods that are sent there.
+ */
+export const VERIFIED_DETAILS = [
+  'legal_name',
+  'pan',
+  'gstin',
+  'tax_id',
+  'country',
+  'address_line',
+  'district',
+  'state',
+  'pin',
+] as const;

@@ -31,7 +31,7 @@ type Values = ReturnType<typeof valuesOf>;
 function changesVerifiedDetail(values: Values, business: BusinessProfile): boolean {
   const rules = detailRules(values);
   return VERIFIED_DETAILS.some((name) => {
-    if (name === 'country') return values.country !== business.country;
+    if (name === 'country' || name === 'state') return values[name] !== (business[name] ?? '');
     const rule = rules[name];
     return (rule ? (readWith(rule, values[name]) ?? values[name]) : null) !== business[name];
   });

@@ -21,7 +21,7 @@ export const accounts = {
     papersHint: 'Your PAN card, GST certificate if you have one, and a cancelled cheque or passbook page.',
     papersHintOverseas: 'Your company’s registration and tax certificate.',
     verifiedAgain:
-      'A new name, PAN or GSTIN is verified again, and new trade waits until then. Add the papers that show it.',
+      'A new name, PAN, GSTIN or address is verified again, and new trade waits until then. Add the papers that show it.',
     submit: 'Submit for verification',
     submitted: 'Sent for verification. We will tell you by SMS.',
   },

@@ -95,30 +95,34 @@ test('a rejected business reads why, corrects it and is verified; each decision 
   expect((await decide(stage.staff, 'reject', user.id, { reason: 'Too late' })).status).toBe(409);
 });
 
-test('a new name is verified again, but new roles or a new address are not', async () => {
+test('a new name or address is verified again, but new roles are not', async () => {
   const stage = await openStage();
   const submission = sampleSubmission({ roles: ['buyer'] });
   const user = await openBusiness(stage, submission);
   const { verified_at } = await user.call('GET /business');
   const body = { ...submission, bank_ifsc: undefined, bank_account: undefined };
 
-  const moved = await user.call('PUT /business', {
-    body: { ...body, roles: ['buyer', 'supplier'], district: 'Nanded' },
-  });
-  expect(moved).toMatchObject({ status: 'verified', roles: ['buyer', 'supplier'], district: 'Nanded' });
+  const selling = await user.call('PUT /business', { body: { ...body, roles: ['buyer', 'supplier'] } });
+  expect(selling).toMatchObject({ status: 'verified', roles: ['buyer', 'supplier'] });
   const withAccount = await user.attempt('PUT /business', {
     body: { ...submission, bank_account: '999999999' },
   });
   expect(withAccount.body.fields).toHaveProperty('bank_account');
 
   await stage.advance(48);
-  expect((await user.call('PUT /business', { body: { ...body, legal_name: 'New Name' } })).status).toBe(
-    'pending_verification',
-  );
-  expect((await decide(stage.staff, 'verify', user.id)).body).toMatchObject({
-    status: 'verified',
-    verified_at,
-  });
+  for (const change of [
+    { legal_name: 'New Name' },
+    { address_line: 'Another godown' },
+    { district: 'Nanded' },
+    { pin: '431601' },
+  ]) {
+    Object.assign(body, change);
+    expect((await user.call('PUT /business', { body })).status).toBe('pending_verification');
+    expect((await decide(stage.staff, 'verify', user.id)).body).toMatchObject({
+      status: 'verified',
+      verified_at,
+    });
+  }
 });
 
 test('staff are shown a shared PAN or account, and a refused claim does not hold a GSTIN', async () => {
