@@ -6,6 +6,7 @@ export const accounts = {
     no_bank_account: 'A buyer outside India keeps no bank account here. Our finance team refunds it by hand.',
     bank_in_setup: 'Until your business is verified, change the account with your business details.',
     bank_change_waiting: 'A change of account is already waiting for approval.',
+    payout_with_bank: 'A payment to the old account is with the bank. Mark it paid or failed first.',
     no_bank_change: 'No change of account is waiting.',
     suspend_unverified: 'This business has never been verified. Reject it instead.',
     last_administrator: 'This is the only administrator. Appoint another first.',

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { businesses } from '../../../base/tables/accounts';
 import { openBusiness } from '../../../demo/steps/accounts';
 import { openStage } from '../../../testing/stage';
+import { openWheatSale } from '../../../testing/wheat-sale';
 
 const NEW_ACCOUNT = { bank_ifsc: 'ZZZZ0004410', bank_account: '60210004417730' };
 
@@ -102,4 +103,22 @@ test('a refused or withdrawn change ends the hold and keeps the old account', as
     bank_change_requested_at: null,
     bank_changed_at: null,
   });
+});
+
+test('a payout that is already in a bank file keeps the account that it was sent to', async () => {
+  const { stage, supplier, sell, atDesk } = await openWheatSale({ bankTransfers: true });
+  const sale = await sell();
+  await sale.takeEarly();
+  await stage.staff.call('POST /ops/bank-files');
+  const params = { id: (await askForChange(stage, supplier)).id };
+  const approve = () => stage.staff.attempt('POST /ops/bank-changes/:id/approve', { params, body: {} });
+  expect((await approve()).body.code).toBe('payout_with_bank');
+
+  const [{ id }] = await atDesk('exported');
+  await stage.staff.call('POST /ops/transfers/:id/confirm', {
+    params: { id },
+    body: { value_date: stage.today(), utr: 'ZZZZN27006000001' },
+  });
+  expect((await approve()).status).toBe(200);
+  expect((await sale.read()).payouts).toMatchObject([{ bank_account_last4: '6789' }]);
 });

@@ -1,9 +1,10 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
 import type { Actor, Member } from '../../../base/actor';
 import { logEvent } from '../../../base/audit-log';
 import type { Context } from '../../../base/context';
 import { found, refuse } from '../../../base/refusal';
 import { type BankChange, bankChanges } from '../../../base/tables/accounts';
+import { transfers } from '../../../base/tables/transfers';
 import { notify } from '../../notifications/notify';
 import { lockBusiness, updateBusiness } from '../business/rows';
 
@@ -12,6 +13,16 @@ export const awaitsApproval = eq(bankChanges.status, 'pending');
 interface Outcome {
   status: Exclude<BankChange['status'], 'pending'>;
   reason?: string;
+}
+
+/** A bank file and a payout's advice both name the account on file, so it stands until the bank has answered. */
+async function requireNothingWithBank(ctx: Context, businessId: string): Promise<void> {
+  const exported = and(
+    eq(transfers.business_id, businessId),
+    eq(transfers.status, 'created'),
+    isNotNull(transfers.bank_file_id),
+  );
+  if (await ctx.db.$count(transfers, exported)) refuse('payout_with_bank');
 }
 
 /** Ends the wait, and with it the hold on payouts. Gives nothing if no such change was waiting. */
@@ -29,6 +40,7 @@ async function close(
     .where(and(which, awaitsApproval))
     .returning();
   if (!change) return undefined;
+  if (status === 'approved') await requireNothingWithBank(ctx, business_id);
 
   const { bank_ifsc, bank_account_last4, bank_account_sealed, bank_account_digest } = change;
   const account = { bank_ifsc, bank_account_last4, bank_account_sealed, bank_account_digest };
