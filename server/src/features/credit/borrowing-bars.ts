@@ -33,6 +33,7 @@ async function instantLoanBars(ctx: Context, business: Business): Promise<(Obsta
   const deductions = await balanceOf(ctx, 'supplier_debt', eq(ledgerLines.business_id, business.id));
   const open = (await openDebtOf(ctx, business.id)).find((loan) => loan.kind === 'instant');
   return [
+    business.payouts_held_at && obstacle('payouts_on_hold'),
     deductions > 0 ? obstacle('owes_deductions', { amount: deductions }) : null,
     open ? obstacle('instant_loan_open', { reference: referenceOf(open) }) : null,
   ];

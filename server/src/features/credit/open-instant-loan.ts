@@ -1,7 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../base/context';
 import { type Loan, loans } from '../../base/tables/credit';
-import type { Transfer } from '../../base/tables/transfers';
+import { type Transfer, transfers } from '../../base/tables/transfers';
+import { voidTransfer } from '../transfers/settle-transfer';
 import { startTransfer } from '../transfers/start-transfer';
 import type { Proposal } from './key-facts';
 import { type Acceptance, lend, recordAcceptance } from './lend';
@@ -36,4 +37,19 @@ export async function settleLoanPayout(
     await ctx.db.update(loans).set({ status: 'cancelled' }).where(eq(loans.id, loan.id));
     await tellBorrower(ctx, loan, 'loan_not_paid_out', {}, true);
   }
+}
+
+/** Cancels a locked borrower's loan if its money has not left, so that releasing held payouts cannot lend it. */
+export async function callOffLoanPayout(ctx: Context, businessId: string): Promise<void> {
+  const [payout] = await ctx.db
+    .select()
+    .from(transfers)
+    .where(
+      and(
+        eq(transfers.business_id, businessId),
+        eq(transfers.purpose, 'loan_payout'),
+        eq(transfers.status, 'created'),
+      ),
+    );
+  if (payout && (await voidTransfer(ctx, payout.id))) await settleLoanPayout(ctx, payout);
 }

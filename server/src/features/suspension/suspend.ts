@@ -3,6 +3,7 @@ import { logEvent } from '../../base/audit-log';
 import type { Context } from '../../base/context';
 import { refuse } from '../../base/refusal';
 import { lockBusiness, updateBusiness } from '../accounts/business/rows';
+import { callOffLoanPayout } from '../credit/open-instant-loan';
 import { notify } from '../notifications/notify';
 import { cancelUnpaidOrdersOf } from '../trade/stop-trading';
 
@@ -17,6 +18,7 @@ export async function suspend(ctx: Context, staff: Actor, id: string, reason: st
     payouts_held_at: business.payouts_held_at ?? ctx.now,
   });
   await cancelUnpaidOrdersOf(ctx, id, 'suspension');
+  await callOffLoanPayout(ctx, id);
   await logEvent(ctx, staff, { event: 'business_suspended', subject_id: id, reason });
   await notify(ctx, id, { kind: 'business_suspended', opens: 'business', urgent: true });
 }

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { openBusiness, sampleSubmission } from '../../demo/steps/accounts';
 import { listLot } from '../../demo/steps/lots';
 import { confirmedOrder, paidOrder } from '../../demo/steps/trade';
+import { lendALakh } from '../../testing/borrowers';
 import { openStage } from '../../testing/stage';
 
 const decide = (stage, decision, { id }) =>
@@ -51,4 +52,37 @@ test('reinstating is no way round verification', async () => {
   });
   await decide(stage, 'suspend', renamed);
   expect((await decide(stage, 'reinstate', renamed)).body.status).toBe('pending_verification');
+});
+
+test('suspension withdraws open quotes and cancels a loan whose money has not left', async () => {
+  const stage = await openStage({ bankTransfers: true });
+  const [buyer, supplier] = [await openBusiness(stage), await openBusiness(stage)];
+  await listLot(supplier);
+  const wanted = {
+    commodity_id: 'chana',
+    grade: 'A',
+    qty: '50',
+    window_start: '2027-01-10',
+    window_end: '2027-01-20',
+  };
+  const requirement_id = (await buyer.call('POST /requirements', { body: wanted })).id;
+  const { id } = await supplier.call('POST /quotes', {
+    body: { requirement_id, qty: '50', supplier_price: '5900' },
+  });
+  const loan = await lendALakh(stage, supplier);
+
+  await decide(stage, 'suspend', supplier);
+  expect(await buyer.call('GET /quotes/:id', { params: { id } })).toMatchObject({
+    status: 'rejected',
+    ending: 'withdrawn',
+  });
+  expect((await loan.read()).status).toBe('cancelled');
+
+  const barred = async () =>
+    (await supplier.call('GET /instant-loans/offer')).missing.some(({ code }) => code === 'payouts_on_hold');
+  await decide(stage, 'reinstate', supplier);
+  expect(await barred()).toBe(true);
+  await decide(stage, 'release-payouts', supplier);
+  expect(await barred()).toBe(false);
+  expect((await stage.staff.call('GET /ops/transfers', { query: { stage: 'to_export' } })).items).toEqual([]);
 });
