@@ -1,7 +1,15 @@
 import { z } from 'zod';
+import { rupeesRule } from '../rules/fields';
 import { LOAN_KINDS } from '../rules/loans/terms';
+import { MAX_AMOUNT } from '../rules/money';
+import * as ask from './ask';
 import type { Received } from './endpoint';
 import * as tell from './tell';
+
+export const expectedCost = ask
+  .field(rupeesRule(0, MAX_AMOUNT))
+  .optional()
+  .describe('The `total_cost` that the key facts showed');
 
 export const plannedInstalment = z.object({
   number: z.int(),

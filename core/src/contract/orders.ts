@@ -6,6 +6,7 @@ import { GRADES } from '../rules/quality';
 import { CANCEL_CAUSES, PAYMENT_METHODS, PAYMENT_STATUSES } from '../rules/trading';
 import * as ask from './ask';
 import type { Endpoints } from './endpoint';
+import { expectedCost } from './key-facts';
 import { proof, supplierRecord } from './lots';
 import * as tell from './tell';
 
@@ -191,6 +192,7 @@ export const orderEndpoints = {
       method: z.enum(PAYMENT_METHODS),
       tenor_days: z.literal(DRAW_TENORS).optional(),
       accept_terms: z.boolean().optional(),
+      expected_cost: expectedCost,
     }),
     response: payment,
   },

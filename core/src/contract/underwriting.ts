@@ -6,13 +6,12 @@ import {
   turnoverRule,
 } from '../rules/applications';
 import { BUSINESS_STATUSES } from '../rules/businesses';
-import { rupeesRule } from '../rules/fields';
 import { MAX_AMOUNT } from '../rules/money';
 import { CEILINGS, FEWEST_MONTHS, loanAmountRule, MOST_MONTHS } from '../rules/score/offer';
 import * as ask from './ask';
 import { advice, band, creditScore, scoreWithHistory } from './credit-score';
 import type { Endpoints, Received } from './endpoint';
-import { keyFacts } from './key-facts';
+import { expectedCost, keyFacts } from './key-facts';
 import { loan } from './loans';
 import * as tell from './tell';
 
@@ -211,10 +210,7 @@ export const underwritingEndpoints = {
     access: 'verified',
     body: loanChoice.extend({
       accept_terms: z.literal(true),
-      expected_cost: ask
-        .field(rupeesRule(0, MAX_AMOUNT))
-        .optional()
-        .describe('The `total_cost` that the key facts showed'),
+      expected_cost: expectedCost,
     }),
     response: loan,
   },

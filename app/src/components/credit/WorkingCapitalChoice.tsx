@@ -11,6 +11,8 @@ import { KeyFactsCard } from './KeyFactsCard';
 export interface DrawTerms {
   tenor_days: DrawTenor;
   accept_terms: boolean;
+  /** What the key facts showed when they were accepted. */
+  expected_cost?: string;
 }
 
 interface TermsProps {
@@ -77,8 +79,8 @@ function Terms({ option: { tenors }, terms, onChange }: TermsProps & { option: W
       {facts && <KeyFactsCard facts={facts} />}
       <Checkbox
         label={t('credit.choice.accept')}
-        value={terms.accept_terms}
-        onChange={(accept_terms) => onChange({ ...terms, accept_terms })}
+        value={terms.accept_terms && terms.expected_cost === facts?.total_cost}
+        onChange={(accept_terms) => onChange({ ...terms, accept_terms, expected_cost: facts?.total_cost })}
       />
     </>
   );

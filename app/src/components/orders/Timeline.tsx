@@ -17,7 +17,7 @@ export function Timeline({ order }: { order: Order }) {
   return (
     <View role="list" aria-label={t('orders.timeline')} style={styles.steps}>
       {STEPS.map((step, place) => {
-        const at = (step === 'paid' && order.paid_on) || order[`${step}_at`];
+        const at = (step === 'paid' && order.paid_at && order.paid_on) || order[`${step}_at`];
         const by = expected[step];
         const current = place === reached - 1 && !order.closed_at;
         return (

@@ -1,4 +1,5 @@
 import type { DrawTenor } from '@agri/core/rules/loans/terms';
+import type { Paise } from '@agri/core/rules/money';
 import { eq, sql } from 'drizzle-orm';
 import type { Member } from '../../base/actor';
 import type { Context } from '../../base/context';
@@ -6,7 +7,7 @@ import { ensureClear } from '../../base/refusal';
 import { creditLines, type Loan } from '../../base/tables/credit';
 import type { Order } from '../../base/tables/trade';
 import { post } from '../ledger/post';
-import { proposeDraw } from './key-facts';
+import { proposeDraw, requireCostAsRead } from './key-facts';
 import { lend, recordAcceptance } from './lend';
 import { lineOf } from './lines';
 import { lockBorrower } from './lock-borrower';
@@ -18,17 +19,16 @@ export async function drawForOrder(
   actor: Member,
   order: Order,
   tenor: DrawTenor,
+  expectedCost: Paise | undefined,
 ): Promise<Loan> {
   const { buyer_id: business_id, total_amount } = order;
   const buyer = await lockBorrower(ctx, business_id);
   ensureClear(await whyNotDraw(ctx, buyer, await lineOf(ctx, business_id), order));
 
+  const proposal = await proposeDraw(ctx, order, tenor);
+  requireCostAsRead(proposal, expectedCost);
   const acceptance = { business_id, language: actor.language, actor, order_id: order.id };
-  const draw = await lend(
-    ctx,
-    await recordAcceptance(ctx, acceptance, await proposeDraw(ctx, order, tenor)),
-    ctx.today,
-  );
+  const draw = await lend(ctx, await recordAcceptance(ctx, acceptance, proposal), ctx.today);
   await ctx.db
     .update(creditLines)
     .set({ used: sql`${creditLines.used} + ${total_amount}` })

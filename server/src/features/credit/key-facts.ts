@@ -1,8 +1,9 @@
 import { addDays } from '@agri/core/rules/dates';
 import { costOf } from '@agri/core/rules/loans/cost';
 import { type Agreement, COOLING_OFF_DAYS, type DrawTenor } from '@agri/core/rules/loans/terms';
-import { percentOf } from '@agri/core/rules/money';
+import { type Paise, percentOf } from '@agri/core/rules/money';
 import type { Context } from '../../base/context';
+import { refuse } from '../../base/refusal';
 import type { Business } from '../../base/tables/accounts';
 import type { Loan } from '../../base/tables/credit';
 import type { Order } from '../../base/tables/trade';
@@ -17,6 +18,12 @@ export function keyFactsOf(proposal: Proposal) {
     ...costOf(proposal),
     cooling_off_until: addDays(proposal.disbursed_on, COOLING_OFF_DAYS),
   };
+}
+
+/** A rate can change between reading the key facts and accepting them. */
+export function requireCostAsRead(proposal: Proposal, expected: Paise | undefined): void {
+  const { total_cost } = costOf(proposal);
+  if ((expected ?? total_cost) !== total_cost) refuse('loan_cost_changed', { total_cost });
 }
 
 async function standingTerms(ctx: Context) {

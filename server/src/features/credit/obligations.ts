@@ -66,7 +66,7 @@ async function cashDues(ctx: Context, businessId: string, from: Day): Promise<Du
       due_on,
       paid_on,
       borrowed_on: null,
-      missed: cancelled_at !== null,
+      missed: cancelled_at !== null && paid_on === null,
     };
   });
 }

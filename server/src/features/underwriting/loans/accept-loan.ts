@@ -5,7 +5,7 @@ import type { Context } from '../../../base/context';
 import { refuse } from '../../../base/refusal';
 import type { Loan } from '../../../base/tables/credit';
 import { loanReviews } from '../../../base/tables/underwriting';
-import { keyFactsOf } from '../../credit/key-facts';
+import { requireCostAsRead } from '../../credit/key-facts';
 import { lockBorrower } from '../../credit/lock-borrower';
 import { openInstantLoan } from '../../credit/open-instant-loan';
 import { proposeWithinOffer } from './within-offer';
@@ -19,8 +19,7 @@ export async function acceptLoan(
   const business = await lockBorrower(ctx, actor.business.id);
   const { proposal, offer, review } = await proposeWithinOffer(ctx, business, actor.language, choice);
   if (offer.needs_review) refuse('loan_needs_review');
-  const { total_cost } = keyFactsOf(proposal);
-  if ((choice.expected_cost ?? total_cost) !== total_cost) refuse('loan_cost_changed', { total_cost });
+  requireCostAsRead(proposal, choice.expected_cost);
 
   const loan = await openInstantLoan(
     ctx,
