@@ -1,8 +1,9 @@
-import { and, eq, gt, inArray, ne, notInArray, sql, sum } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, ne, notInArray, sql, sum } from 'drizzle-orm';
 import type { Context } from '../../base/context';
 import type { Feature } from '../../base/feature';
-import { creditLines, type Loan, loans } from '../../base/tables/credit';
+import { creditLines, type Loan, loanEvents, loans } from '../../base/tables/credit';
 import { ledgerLines } from '../../base/tables/ledger';
+import { transfers } from '../../base/tables/transfers';
 import { balancesOf, figuresOf } from './book-loans';
 import { replayAll } from './queries';
 
@@ -55,6 +56,24 @@ export const invariants: Feature['invariants'] = {
       .leftJoin(loans, and(eq(loans.business_id, creditLines.buyer_id), eq(loans.kind, 'draw')))
       .groupBy(creditLines.id)
       .having(ne(creditLines.used, sql`coalesce(sum(${loans.principal_outstanding}), 0)`)),
+  'a line is within its limit, but for repayments that bounced': (ctx) =>
+    ctx.db
+      .select({ id: creditLines.id })
+      .from(creditLines)
+      .leftJoin(loans, and(eq(loans.business_id, creditLines.buyer_id), eq(loans.kind, 'draw')))
+      .leftJoin(loanEvents, and(eq(loanEvents.loan_id, loans.id), isNotNull(loanEvents.reversed_at)))
+      .where(gt(creditLines.used, creditLines.limit))
+      .groupBy(creditLines.id)
+      .having(sql`count(${loanEvents.id}) = 0`),
+  'a repayment counts only while its money is in the bank': (ctx) =>
+    ctx.db
+      .select({ id: loanEvents.id })
+      .from(loanEvents)
+      .innerJoin(transfers, eq(transfers.id, loanEvents.transfer_id))
+      .where(
+        sql`(${loanEvents.value_on} is not null and ${loanEvents.reversed_at} is null)
+          <> (${transfers.status} = 'captured' and ${transfers.reversed_at} is null)`,
+      ),
   'every repayment is applied, and every loan paid out': (ctx) =>
     ctx.db
       .select({ id: ledgerLines.business_id })

@@ -48,6 +48,9 @@ export const invariants: Feature['invariants'] = {
   'nothing is left in buyer advances for a closed or dispatched order': ordersWhere(
     and(or(isNotNull(orders.closed_at), isNotNull(orders.dispatched_at)), ne(advance, 0)),
   ),
+  'buyer advances hold the total of an order that is paid and not yet dispatched': ordersWhere(
+    and(eq(orders.status, 'paid'), isNull(orders.closed_at), ne(advance, sql`-${orders.total_amount}`)),
+  ),
   'lorries carry no more than their order': ordersWhere(gt(booked, orders.qty)),
   'every delivered order, and no other, has its weights': ordersWhere(
     sql`(${isNotNull(orders.delivered_at)}) <> ${weighed}`,

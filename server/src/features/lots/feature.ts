@@ -1,4 +1,4 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import type { Feature } from '../../base/feature';
 import { lots as lotTable, stockChanges } from '../../base/tables/lots';
 import { rejectedProofsOf, stockToConfirm } from './list-own-lots';
@@ -26,5 +26,17 @@ export const lots: Feature = {
         .leftJoin(stockChanges, eq(stockChanges.lot_id, lotTable.id))
         .groupBy(lotTable.id)
         .having(ne(sql`coalesce(sum(${stockChanges.change}), 0)`, lotTable.qty_available)),
+    'a lot’s stock is what was listed, less what it has sold': ({ db }) =>
+      db
+        .select({ id: lotTable.id })
+        .from(lotTable)
+        .leftJoin(
+          stockChanges,
+          and(eq(stockChanges.lot_id, lotTable.id), inArray(stockChanges.cause, ['listed', 'edited'])),
+        )
+        .groupBy(lotTable.id)
+        .having(
+          ne(sql`coalesce(sum(${stockChanges.change}), 0) - ${lotTable.qty_sold}`, lotTable.qty_available),
+        ),
   },
 };

@@ -1,7 +1,7 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, ne, or, sql } from 'drizzle-orm';
 import type { Feature } from '../../base/feature';
 import { ledgerLines } from '../../base/tables/ledger';
-import { receivables as receivableTable } from '../../base/tables/receivables';
+import { payouts, receivables as receivableTable } from '../../base/tables/receivables';
 import { transfers } from '../../base/tables/transfers';
 import { debtRepaymentSettled, debtToRepay } from './debt';
 import { payoutSettled, payWhatIsDue } from './pay-receivable';
@@ -30,6 +30,17 @@ export const receivables: Feature = {
         .select({ id: receivableTable.id })
         .from(receivableTable)
         .where(and(eq(receivableTable.status, 'paid'), ne(receivableTable.covered, receivableTable.amount))),
+    'a payout agrees with its transfer': ({ db }) =>
+      db
+        .select({ id: payouts.id })
+        .from(payouts)
+        .innerJoin(transfers, eq(transfers.id, payouts.transfer_id))
+        .where(
+          or(
+            ne(payouts.net_amount, transfers.amount),
+            ne(sql`replace(${payouts.status}, 'paid', 'captured')`, transfers.status),
+          ),
+        ),
     'no receivable is paid twice': ({ db }) =>
       db
         .select({ id: transfers.subject_id })
