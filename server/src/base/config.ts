@@ -17,6 +17,7 @@ const environment = z.object({
   TRUST_PROXY: z.string().optional(),
   /** For each sign-in, or each address before sign-in. 0 turns the limit off. */
   REQUESTS_PER_MINUTE: z.coerce.number().int().min(0).optional(),
+  METRICS_TOKEN: z.string().min(16).optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
   WEB_APP_DIR: z.string().optional(),
 });
@@ -52,6 +53,7 @@ export function readConfig(
     smsGateway: env.SMS_URL && !demo ? { url: env.SMS_URL, token: env.SMS_TOKEN } : undefined,
     trustProxy: env.TRUST_PROXY ?? false,
     requestsPerMinute: env.REQUESTS_PER_MINUTE ?? (demo ? 0 : 1200),
+    metricsToken: env.METRICS_TOKEN,
     logLevel: env.LOG_LEVEL ?? (demo ? 'warn' : 'info'),
     webAppDir: resolve(env.WEB_APP_DIR ?? packagePath('dist', 'web')),
   };

@@ -108,6 +108,9 @@ export async function createHttpServer(services: Services, routes: Route[]): Pro
     });
   }
 
+  if (config.metricsToken)
+    (await import('./metrics')).serveMetrics(server, services.vault, config.metricsToken);
+
   let described: Promise<object> | undefined;
   server.get('/openapi.json', () => (described ??= describeApi(routes.map(({ call }) => call))));
   await serveWebApp(server, config.webAppDir);
