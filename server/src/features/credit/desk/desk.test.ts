@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { openBusiness } from '../../../demo/steps/accounts';
 import { orderOnCredit, repay } from '../../../demo/steps/credit';
+import { confirmTransfer } from '../../../demo/steps/payouts';
 import { buyerWithLine, lendALakh, skipTo } from '../../../testing/borrowers';
 import { openStage } from '../../../testing/stage';
 
@@ -42,6 +43,24 @@ test('a bounced repayment opens the draw again, with what was handed back out of
   await repay(buyer, draw);
   expect(await buyer.call('GET /credit-line')).toMatchObject({ used: '0.00', blocked: null });
   expect((await buyer.call('GET /loans', { query: { view: 'closed' } })).items).toHaveLength(1);
+});
+
+test('an overpayment that has not left is not sent once its payment bounces', async () => {
+  const stage = await openStage({ bankTransfers: true });
+  const { buyer, dealFor } = await buyerWithLine(stage, '100000');
+  const { draw } = await orderOnCredit(stage, dealFor('40'));
+  const { id: transaction_id, transfer_id } = await repay(buyer, draw, '500000');
+  await confirmTransfer(stage, buyer, transfer_id);
+  const toExport = async () =>
+    (await stage.staff.call('GET /ops/transfers', { query: { stage: 'to_export' } })).items;
+  expect(await toExport()).toMatchObject([{ purpose: 'surplus', amount: '400000.00' }]);
+
+  const reversal = { params: { id: draw.id }, body: { ...body, transaction_id } };
+  expect(await stage.staff.call('POST /ops/loans/:id/reversals', reversal)).toMatchObject({
+    recoverable: '0.00',
+    payoff_amount: '100000.00',
+  });
+  expect(await toExport()).toEqual([]);
 });
 
 test('a write-off needs a second member of staff, and the debt stays owed', async () => {
