@@ -7,8 +7,8 @@ import { transfers } from '../base/tables/transfers';
 import type { Client } from '../demo/client';
 import { openBusiness } from '../demo/steps/accounts';
 import { grantCredit } from '../demo/steps/underwriting';
+import { lockBusiness } from '../features/accounts/business/rows';
 import { proposeInstantLoan } from '../features/credit/key-facts';
-import { lockBorrower } from '../features/credit/lock-borrower';
 import { openInstantLoan } from '../features/credit/open-instant-loan';
 import { balanceOf } from '../features/ledger/balance';
 import { settleTransfer } from '../features/transfers/settle-transfer';
@@ -18,7 +18,7 @@ import type { TestStage } from './stage';
 export async function lendALakh(stage: TestStage, borrower: Client & { id: string }) {
   const { id } = await transact(stage.services, async (ctx) => {
     const terms = { principal: 1_00_000_00, annual_rate_pct: 12_00, tenor: 12 };
-    const proposal = await proposeInstantLoan(ctx, await lockBorrower(ctx, borrower.id), terms);
+    const proposal = await proposeInstantLoan(ctx, await lockBusiness(ctx, borrower.id), terms);
     return openInstantLoan(ctx, { business_id: borrower.id, language: 'en', actor: null }, proposal);
   });
   return {

@@ -1,9 +1,9 @@
 import type { Paise } from '@agri/core/rules/money';
 import type { Context } from '../../base/context';
 import type { LedgerAccount } from '../../base/tables/ledger';
+import { lockBusiness } from '../accounts/business/rows';
 import { post } from '../ledger/post';
 import { overdueLoansOf } from './arrears';
-import { lockBorrower } from './lock-borrower';
 import { replayAll } from './queries';
 import { addEvent, followEvents, tellBorrower } from './record-event';
 
@@ -19,7 +19,7 @@ export async function clearArrears(
   ctx: Context,
   { amount, from, ...owed }: MoneyOwed & { from: LedgerAccount },
 ): Promise<Paise> {
-  await lockBorrower(ctx, owed.business_id);
+  await lockBusiness(ctx, owed.business_id);
   let applied = 0;
   for (const { loan, position } of await replayAll(
     ctx,

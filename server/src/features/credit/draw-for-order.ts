@@ -6,11 +6,11 @@ import type { Context } from '../../base/context';
 import { ensureClear } from '../../base/refusal';
 import { creditLines, type Loan } from '../../base/tables/credit';
 import type { Order } from '../../base/tables/trade';
+import { lockBusiness } from '../accounts/business/rows';
 import { post } from '../ledger/post';
 import { proposeDraw, requireCostAsRead } from './key-facts';
 import { lend, recordAcceptance } from './lend';
 import { lineOf } from './lines';
-import { lockBorrower } from './lock-borrower';
 import { whyNotDraw } from './why-not-draw';
 
 /** Lends an order's total and pays the order with it. The caller marks the order paid. */
@@ -22,7 +22,7 @@ export async function drawForOrder(
   expectedCost: Paise | undefined,
 ): Promise<Loan> {
   const { buyer_id: business_id, total_amount } = order;
-  const buyer = await lockBorrower(ctx, business_id);
+  const buyer = await lockBusiness(ctx, business_id);
   ensureClear(await whyNotDraw(ctx, buyer, await lineOf(ctx, business_id), order));
 
   const proposal = await proposeDraw(ctx, order, tenor);

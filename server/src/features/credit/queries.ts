@@ -9,7 +9,7 @@ import type { Context } from '../../base/context';
 import { found } from '../../base/refusal';
 import { only } from '../../base/rows';
 import { type Loan, type LoanEventRow, loanEvents, loans } from '../../base/tables/credit';
-import { lockBorrower } from './lock-borrower';
+import { lockBusiness } from '../accounts/business/rows';
 
 type DatedEvent = LoanEventRow & LoanEvent;
 
@@ -75,6 +75,6 @@ export async function findLoan(ctx: Context, where: SQL | undefined): Promise<Lo
 /** Locks the borrower and then the loan, which is the order that everything keeps. */
 export async function lockLoan(ctx: Context, where: SQL | undefined): Promise<Loan> {
   const { id, business_id } = await findLoan(ctx, where);
-  await lockBorrower(ctx, business_id);
+  await lockBusiness(ctx, business_id);
   return only(await ctx.db.select().from(loans).where(eq(loans.id, id)).for('no key update'));
 }

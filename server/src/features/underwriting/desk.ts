@@ -1,11 +1,12 @@
 import type { Read } from '@agri/core/contract/index';
-import { and, eq, ilike, isNotNull, isNull, or } from 'drizzle-orm';
+import { and, isNotNull, isNull } from 'drizzle-orm';
 import type { Actor } from '../../base/actor';
 import type { Context } from '../../base/context';
-import { containing, keyset } from '../../base/paging';
+import { keyset } from '../../base/paging';
 import { explain, type Obstacle, obstacle } from '../../base/refusal';
-import { type Business, businesses } from '../../base/tables/accounts';
+import type { Business } from '../../base/tables/accounts';
 import type { creditApplications, loanReviews } from '../../base/tables/underwriting';
+import { borrowerMatching } from '../credit/desk/borrowers';
 import { lineOf } from '../credit/lines';
 import { presentScore } from './score/present-score';
 import { scoreBusiness } from './score/score-business';
@@ -19,10 +20,7 @@ export function queueOf(
 ) {
   const paging = keyset(page, view === 'waiting' ? 'asc' : 'desc', table.number);
   const inView = view === 'waiting' ? isNull(table.decided_at) : isNotNull(table.decided_at);
-  const matching = search
-    ? or(ilike(businesses.legal_name, containing(search)), eq(businesses.gstin, search.toUpperCase()))
-    : undefined;
-  return { ...paging, where: and(inView, matching, paging.where) };
+  return { ...paging, where: and(inView, borrowerMatching(search), paging.where) };
 }
 
 export async function dossierOf(ctx: Context, { language }: Actor, business: Business) {

@@ -10,6 +10,7 @@ export async function readBusiness(ctx: Context, id: string): Promise<Business> 
   return found(await byId.read(ctx.db, id));
 }
 
+/** Whatever changes what a business owes, or may borrow, takes this lock first. */
 export async function lockBusiness(ctx: Context, id: string): Promise<Business> {
   return found(await byId.lock(ctx.db, id));
 }

@@ -8,9 +8,9 @@ import { keyset } from '../../../base/paging';
 import { found, refuse, refuseField } from '../../../base/refusal';
 import { businesses } from '../../../base/tables/accounts';
 import { creditLines } from '../../../base/tables/credit';
+import { lockBusiness } from '../../accounts/business/rows';
 import { notify } from '../../notifications/notify';
 import { grantLimit } from '../lines';
-import { lockBorrower } from '../lock-borrower';
 import { borrower, borrowerMatching } from './borrowers';
 
 export function deskLines(ctx: Context, where: SQL | undefined) {
@@ -34,7 +34,7 @@ async function readDeskLine(ctx: Context, id: string) {
 }
 
 async function lockLine(ctx: Context, id: string) {
-  await lockBorrower(ctx, (await readDeskLine(ctx, id)).buyer_id);
+  await lockBusiness(ctx, (await readDeskLine(ctx, id)).buyer_id);
   return readDeskLine(ctx, id);
 }
 

@@ -9,9 +9,9 @@ import { ensureClear, type Obstacle, obstacle, refuseField } from '../../../base
 import { only } from '../../../base/rows';
 import type { Business } from '../../../base/tables/accounts';
 import { type Application, creditApplications } from '../../../base/tables/underwriting';
+import { lockBusiness } from '../../accounts/business/rows';
 import { borrowingBars } from '../../credit/borrowing-bars';
 import { lineOf, markLine } from '../../credit/lines';
-import { lockBorrower } from '../../credit/lock-borrower';
 import { scoreBusiness } from '../score/score-business';
 
 export async function whyNotApply(ctx: Context, business: Business): Promise<Obstacle | null> {
@@ -32,7 +32,7 @@ export async function applyForCredit(
   asked: Read<'POST /credit-applications', 'body'>,
   statement: StatementReading,
 ): Promise<Application> {
-  const business = await lockBorrower(ctx, actor.business.id);
+  const business = await lockBusiness(ctx, actor.business.id);
   ensureClear(await whyNotApply(ctx, business));
   const limit = (await lineOf(ctx, business.id))?.limit ?? 0;
   if (asked.requested_limit <= limit) refuseField('requested_limit', 'not_above_limit', { limit });

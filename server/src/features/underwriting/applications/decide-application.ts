@@ -8,9 +8,9 @@ import { ensureClear, found, type Obstacle, obstacle, refuse, refuseField } from
 import { only } from '../../../base/rows';
 import type { Business } from '../../../base/tables/accounts';
 import { type Application, creditApplications } from '../../../base/tables/underwriting';
+import { lockBusiness } from '../../accounts/business/rows';
 import { borrowingBars } from '../../credit/borrowing-bars';
 import { grantLimit, lineOf, markLine } from '../../credit/lines';
-import { lockBorrower } from '../../credit/lock-borrower';
 import { notify } from '../../notifications/notify';
 import { readSettings } from '../../settings/store';
 import { barredForStaff } from '../desk';
@@ -27,7 +27,7 @@ export async function whyNotApprove(
 
 async function lockUndecided(ctx: Context, id: string) {
   const read = () => ctx.db.select().from(creditApplications).where(eq(creditApplications.id, id));
-  const business = await lockBorrower(ctx, found(await read()).business_id);
+  const business = await lockBusiness(ctx, found(await read()).business_id);
   const application = only(await read());
   if (application.decided_at) refuse('already_decided');
   return { application, business };

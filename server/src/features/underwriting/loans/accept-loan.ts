@@ -5,8 +5,8 @@ import type { Context } from '../../../base/context';
 import { refuse } from '../../../base/refusal';
 import type { Loan } from '../../../base/tables/credit';
 import { loanReviews } from '../../../base/tables/underwriting';
+import { lockBusiness } from '../../accounts/business/rows';
 import { requireCostAsRead } from '../../credit/key-facts';
-import { lockBorrower } from '../../credit/lock-borrower';
 import { openInstantLoan } from '../../credit/open-instant-loan';
 import { proposeWithinOffer } from './within-offer';
 
@@ -16,7 +16,7 @@ export async function acceptLoan(
   actor: Member,
   choice: Read<'POST /instant-loans', 'body'>,
 ): Promise<Loan> {
-  const business = await lockBorrower(ctx, actor.business.id);
+  const business = await lockBusiness(ctx, actor.business.id);
   const { proposal, offer, review } = await proposeWithinOffer(ctx, business, actor.language, choice);
   if (offer.needs_review) refuse('loan_needs_review');
   requireCostAsRead(proposal, choice.expected_cost);

@@ -3,11 +3,11 @@ import type { Context } from '../../../base/context';
 import { refuse } from '../../../base/refusal';
 import { only } from '../../../base/rows';
 import { type LoanReview, loanReviews } from '../../../base/tables/underwriting';
-import { lockBorrower } from '../../credit/lock-borrower';
+import { lockBusiness } from '../../accounts/business/rows';
 import { type LoanChoice, proposeWithinOffer } from './within-offer';
 
 export async function askForReview(ctx: Context, actor: Member, choice: LoanChoice): Promise<LoanReview> {
-  const business = await lockBorrower(ctx, actor.business.id);
+  const business = await lockBusiness(ctx, actor.business.id);
   const { offer, score } = await proposeWithinOffer(ctx, business, actor.language, choice);
   if (!offer.needs_review) refuse('loan_needs_no_review');
   return only(

@@ -8,8 +8,8 @@ import type { Context } from '../../../base/context';
 import { ensureClear, found, refuse, refuseField } from '../../../base/refusal';
 import { only } from '../../../base/rows';
 import { type LoanReview, loanReviews } from '../../../base/tables/underwriting';
+import { lockBusiness } from '../../accounts/business/rows';
 import { borrowingBars } from '../../credit/borrowing-bars';
-import { lockBorrower } from '../../credit/lock-borrower';
 import { notify } from '../../notifications/notify';
 import { barredForStaff } from '../desk';
 
@@ -21,7 +21,7 @@ export async function decideReview(
   { amount, reason }: { amount?: Paise; reason: string },
 ): Promise<LoanReview> {
   const read = () => ctx.db.select().from(loanReviews).where(eq(loanReviews.id, id));
-  const business = await lockBorrower(ctx, found(await read()).business_id);
+  const business = await lockBusiness(ctx, found(await read()).business_id);
   const review = only(await read());
   if (review.decided_at) refuse('already_decided');
   if (amount) {

@@ -6,6 +6,7 @@ import type { Context } from '../../../base/context';
 import { type Business, businesses } from '../../../base/tables/accounts';
 import { disputes } from '../../../base/tables/delivery';
 import { orders } from '../../../base/tables/trade';
+import { areRelated } from '../../trade/parties';
 
 /** One row for each partner and month, from the orders that have run their course since `from`. */
 function dealingsOf(ctx: Context, { id }: Business, from: Day) {
@@ -20,9 +21,11 @@ function dealingsOf(ctx: Context, { id }: Business, from: Day) {
   const month = sql<string>`to_char(${orders.closed_at} at time zone interval '05:30', 'YYYY-MM')`;
   return ctx.db
     .select({
-      partner: businesses.id,
-      pan: businesses.pan,
-      account: businesses.bank_account_digest,
+      partner: {
+        id: businesses.id,
+        pan: businesses.pan,
+        bank_account_digest: businesses.bank_account_digest,
+      },
       month,
       counted: sql<number>`count(*) filter (where ${counted})`,
       net_bought: sql<Paise>`coalesce(sum(${kept}) filter (where ${counted}), 0)`,
@@ -42,12 +45,10 @@ function dealingsOf(ctx: Context, { id }: Business, from: Day) {
 /** What a business's orders say about it. Goods passed back and forth between one pair count only for the difference. */
 export async function tradeRecordOf(ctx: Context, business: Business, from: Day) {
   const dealings = await dealingsOf(ctx, business, from);
-  const related = ({ pan, account }: (typeof dealings)[number]) =>
-    (pan !== null && pan === business.pan) || (account !== null && account === business.bank_account_digest);
-  const counted = dealings.filter((dealing) => dealing.counted > 0 && !related(dealing));
+  const counted = dealings.filter((dealing) => dealing.counted > 0 && !areRelated(business, dealing.partner));
   const netWith = new Map<string, Paise>();
   for (const { partner, net_bought } of counted)
-    netWith.set(partner, (netWith.get(partner) ?? 0) + net_bought);
+    netWith.set(partner.id, (netWith.get(partner.id) ?? 0) + net_bought);
   return {
     counted_trade: sum([...netWith.values()].map(Math.abs)),
     counted_orders: sum(counted.map((dealing) => dealing.counted)),
