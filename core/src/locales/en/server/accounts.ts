@@ -7,6 +7,8 @@ export const accounts = {
     bank_in_setup: 'Until your business is verified, change the account with your business details.',
     bank_change_waiting: 'A change of account is already waiting for approval.',
     payout_with_bank: 'A payment to the old account is with the bank. Mark it paid or failed first.',
+    role_in_use: 'Finish or cancel your orders before you stop buying.',
+    role_in_use__supplier: 'Withdraw your lots and finish your orders before you stop selling.',
     no_bank_change: 'No change of account is waiting.',
     suspend_unverified: 'This business has never been verified. Reject it instead.',
     last_administrator: 'This is the only administrator. Appoint another first.',

@@ -3,6 +3,7 @@ import { businesses } from '../../../base/tables/accounts';
 import { openBusiness, sampleSubmission } from '../../../demo/steps/accounts';
 import { uploadPaper } from '../../../demo/steps/files';
 import { postgresUrl } from '../../../testing/postgres';
+import { listLot } from '../../../demo/steps/lots';
 import { openStage } from '../../../testing/stage';
 
 const decide = (staff, decision, id, body = {}) =>
@@ -123,6 +124,25 @@ test('a new name or address is verified again, but new roles are not', async () 
       verified_at,
     });
   }
+});
+
+test('a role stays while it has live lots or active orders', async () => {
+  const stage = await openStage();
+  const [buying, selling] = [sampleSubmission(), sampleSubmission()];
+  const [buyer, supplier] = [await openBusiness(stage, buying), await openBusiness(stage, selling)];
+  const keepOnly = (user, submission, role) =>
+    user.attempt('PUT /business', {
+      body: { ...submission, roles: [role], bank_ifsc: undefined, bank_account: undefined },
+    });
+
+  const { id } = await listLot(supplier);
+  expect((await keepOnly(supplier, selling, 'buyer')).body.message).toContain('stop selling');
+  await buyer.call('POST /orders', { body: { lot_id: id, qty: '10' } });
+  expect((await keepOnly(buyer, buying, 'supplier')).body.message).toContain('stop buying');
+
+  await supplier.call('DELETE /lots/:id', { params: { id } });
+  expect((await keepOnly(supplier, selling, 'buyer')).body.roles).toEqual(['buyer']);
+  expect((await keepOnly(buyer, buying, 'supplier')).body.roles).toEqual(['supplier']);
 });
 
 test('staff are shown a shared PAN or account, and a refused claim does not hold a GSTIN', async () => {

@@ -1,10 +1,13 @@
 import { VERIFIED_DETAILS } from '@agri/core/rules/business-details';
 import { INDIA } from '@agri/core/rules/businesses';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Member } from '../../../base/actor';
 import { logEvent } from '../../../base/audit-log';
 import type { Context } from '../../../base/context';
 import { refuse, refuseField } from '../../../base/refusal';
 import type { Business } from '../../../base/tables/accounts';
+import { lots } from '../../../base/tables/lots';
+import { orders } from '../../../base/tables/trade';
 import { sealAccount } from '../bank/seal-account';
 import { checkSubmission, refuseTakenGstin, type Submission } from './check-details';
 import { lockBusiness, updateBusiness } from './rows';
@@ -27,10 +30,22 @@ function accountChanges(ctx: Context, business: Business, { details, account }: 
   return account && sealAccount(ctx, account);
 }
 
+/** The app shows a role's lots and orders only to a business that has the role. */
+async function requireDroppedRolesIdle(ctx: Context, { id, roles }: Business, { details }: Submission) {
+  for (const role of roles.filter((held) => !details.roles.includes(held))) {
+    const active = await ctx.db.$count(orders, and(eq(orders[`${role}_id`], id), isNull(orders.closed_at)));
+    const listed =
+      role === 'supplier' &&
+      (await ctx.db.$count(lots, and(eq(lots.supplier_id, id), eq(lots.status, 'live'))));
+    if (active || listed) refuse('role_in_use', { context: role });
+  }
+}
+
 export async function editBusiness(ctx: Context, actor: Member, submission: Submission): Promise<Business> {
   const business = await lockBusiness(ctx, actor.business.id);
   if (business.status === 'suspended') refuse('details_frozen');
   await checkSubmission(ctx, actor, submission);
+  await requireDroppedRolesIdle(ctx, business, submission);
 
   const { details, documents = business.paper_paths } = submission;
   const toVerify =
