@@ -1,5 +1,5 @@
 import { attach, expect, expectAccessible, photo, test } from './harness';
-import { button, confirm, fill, pick } from './steps/controls';
+import { button, confirm, fill } from './steps/controls';
 import {
   acceptQuality,
   assignLorry,
@@ -9,6 +9,7 @@ import {
   payInFull,
   receiveLorry,
 } from './steps/delivery';
+import { listLot } from './steps/lots';
 
 const PHONE = '9876501234';
 const NAME = 'Manjra Valley Growers';
@@ -46,11 +47,7 @@ test('a supplier signs up, is verified and lists a lot; a buyer finds it, pays, 
   await test.step('the supplier lists a lot', async () => {
     await supplier.reload();
     await supplier.getByRole('tab', { name: 'Supplier' }).click();
-    await supplier.getByRole('button', { name: 'List a new lot' }).first().click();
-    await pick(supplier, 'Commodity', 'Bengal gram (desi chana)');
-    await pick(supplier, 'Grade', 'Grade A');
-    await fill(supplier, { Quantity: '200', 'Your ask price': '5,820' });
-    await confirm(supplier, 'Publish lot');
+    await listLot(supplier, { commodity: 'Bengal gram (desi chana)', quintals: '200', price: '5,820' });
   });
 
   await test.step('the buyer finds the lot, orders and pays', async () => {

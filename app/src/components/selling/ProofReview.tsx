@@ -1,14 +1,11 @@
 import { reference } from '@agri/core/rules/references';
-import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { fileAddress, showStoredFile } from '@/api/files';
 import { type ProofToCheck, useApproveProof, useRejectProof } from '@/api/own-lots';
-import { colors, radius } from '@/constants/theme';
 import { useFormats } from '@/hooks/useFormats';
 import { Columns } from '../accounts/desk/Columns';
+import { Paper } from '../accounts/desk/Papers';
 import { Verdict } from '../accounts/desk/Verdict';
-import { Card, Chip, IconRow, Notice, Section, Touchable, ValueRow } from '../common';
+import { Card, Chip, Notice, Section, ValueRow } from '../common';
 import { LabTable } from '../lots/LabTable';
 import { DeskDetail } from '../ops';
 
@@ -16,31 +13,6 @@ export function useProofTitle() {
   const { t } = useTranslation();
   return ({ type, lot }: ProofToCheck) =>
     t('lots.desk.title', { type: t(`market.proofTypes.${type}`), lot: reference('lot', lot.number) });
-}
-
-function ProofFile({ proof: { file, type } }: { proof: ProofToCheck }) {
-  const { t } = useTranslation();
-  const label = t('lots.proofs.open', { type: t(`market.proofTypes.${type}`) });
-  const open = () => showStoredFile(file);
-  return file.kind === 'image' ? (
-    <Touchable aria-label={label} onPress={open}>
-      <Image
-        accessibilityLabel=""
-        source={{ uri: fileAddress(file.url), cacheKey: file.file_path }}
-        contentFit="contain"
-        style={styles.file}
-      />
-    </Touchable>
-  ) : (
-    <Card look="plain">
-      <IconRow
-        icon="document-text-outline"
-        title={label}
-        hint={t('accounts.review.openPdf')}
-        onPress={open}
-      />
-    </Card>
-  );
 }
 
 /** The file beside what the supplier says is in it. */
@@ -73,7 +45,12 @@ export function ProofReview({ proof }: { proof: ProofToCheck }) {
     >
       {proof.checked_before && <Notice text={t('lots.desk.againText')} />}
       <Columns
-        left={<ProofFile proof={proof} />}
+        left={
+          <Paper
+            file={proof.file}
+            name={t('lots.proofs.open', { type: t(`market.proofTypes.${proof.type}`) })}
+          />
+        }
         right={
           <>
             {!!tested_on && (
@@ -104,7 +81,3 @@ export function ProofReview({ proof }: { proof: ProofToCheck }) {
     </DeskDetail>
   );
 }
-
-const styles = StyleSheet.create({
-  file: { aspectRatio: 1, borderRadius: radius.md, backgroundColor: colors.track },
-});

@@ -22,6 +22,8 @@ interface Props {
   onClose: () => void;
 }
 
+const NO_VALUES: Record<string, string> = {};
+
 const filledIn = (params: Record<string, string>) =>
   Object.fromEntries(Object.entries(params).filter(([, value]) => value.trim()));
 
@@ -46,7 +48,7 @@ export function ProofSheet({
       type: firstType,
       files: [] as StoredFile[],
       tested_on: '',
-      params: {} as Record<string, string>,
+      params: NO_VALUES,
     },
     rules: ({ type }) => (type === 'lab_report' ? { tested_on: dayRule, ...labRules } : {}),
     check: ({ type, files, params }) => ({

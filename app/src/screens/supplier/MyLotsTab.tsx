@@ -23,11 +23,10 @@ export default function MyLotsTab() {
   const actions = useLotActions(lots);
   const narrowed = !!(search || sought || filter);
 
-  function press(lot: OwnLotRow) {
-    if (!selected) return navigation.navigate('Lot', { id: lot.id });
-    const others = selected.filter(({ id }) => id !== lot.id);
+  function toggle(lot: OwnLotRow, among: OwnLotRow[]) {
+    const others = among.filter(({ id }) => id !== lot.id);
     if (others.length >= MAX_LOTS_AT_ONCE) announce(t('problems.too_many', { max: MAX_LOTS_AT_ONCE }));
-    else setSelected(others.length < selected.length ? others : [...others, lot]);
+    else setSelected(others.length < among.length ? others : [...others, lot]);
   }
 
   return (
@@ -48,7 +47,7 @@ export default function MyLotsTab() {
           <OwnLotCard
             lot={lot}
             selected={selected?.some(({ id }) => id === lot.id)}
-            onPress={() => press(lot)}
+            onPress={() => (selected ? toggle(lot, selected) : navigation.navigate('Lot', { id: lot.id }))}
             onMenu={() => actions.open('menu', lot)}
           />
         )}

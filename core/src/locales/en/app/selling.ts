@@ -27,7 +27,7 @@ export const selling = {
   actionsFor: 'Actions for lot {{lot}}',
   select: 'Select',
   selectLot: 'Select lot {{lot}}',
-  selectAll: 'Select all {{lots}}',
+  selectAll: 'Select these {{lots}}',
   selected: '{{lots}} selected',
   duplicate: 'Duplicate',
   topUp: {

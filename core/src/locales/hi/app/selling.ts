@@ -26,7 +26,7 @@ export const selling = {
   actionsFor: 'लॉट {{lot}} के विकल्प',
   select: 'कई चुनें',
   selectLot: 'लॉट {{lot}} चुनें',
-  selectAll: 'सभी {{lots}} चुनें',
+  selectAll: 'ये {{lots}} चुनें',
   selected: '{{lots}} चुने',
   duplicate: 'ऐसा ही एक और',
   topUp: {
