@@ -132,7 +132,7 @@ test('Profile: details, SMS choices, a change of bank account and signing out', 
   await expect(page.getByText(/is verified again/)).toBeHidden();
   await fill(page, { District: 'Dewas' });
   await expect(page.getByText(/is verified again/)).toBeVisible();
-  await button(page, 'Save').click();
+  await button(page, 'Submit for verification').click();
   await expect(page.getByText('Farmer · Dewas, Madhya Pradesh')).toBeVisible();
 
   await page.getByText('Bank details').click();
