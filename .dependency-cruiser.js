@@ -54,7 +54,7 @@ export default {
     ),
   ],
   options: {
-    exclude: '\\.test\\.tsx?$|^(server|app)/src/testing/',
+    exclude: '\\.(test|soak)\\.tsx?$|^(server|app)/src/testing/',
     doNotFollow: 'node_modules',
     tsPreCompilationDeps: true,
     tsConfig: { fileName: 'tsconfig.json' },

@@ -3,7 +3,7 @@ import expo from 'eslint-config-expo/flat.js';
 import typescript from 'typescript-eslint';
 
 const source = ['{core,server,app}/src/**/*.{ts,tsx}', 'app/*.{ts,tsx}', 'scripts/**/*.ts'];
-const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+const tests = ['**/*.test.{ts,tsx}', '**/*.soak.ts', '**/testing/**', 'e2e/**'];
 
 // Expo's rules, on the TypeScript plugin that the rest of the project uses.
 const expoRules = expo
