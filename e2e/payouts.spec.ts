@@ -1,5 +1,4 @@
-import { readFile } from 'node:fs/promises';
-import { expect, expectAccessible, test } from './harness';
+import { downloaded, expect, expectAccessible, test } from './harness';
 import { confirm } from './steps/controls';
 import { dispatchLorry } from './steps/delivery';
 
@@ -7,11 +6,6 @@ async function receivableCard(page, supplier, waived) {
   const { items } = await supplier.get('/receivables?stage=due&limit=100');
   const { order_number } = items.find((item) => item.amount === '100000.00' && item.waived === waived);
   return page.getByLabel(`Payment for AM-${order_number}`);
-}
-
-async function downloaded(page, button) {
-  const [download] = await Promise.all([page.waitForEvent('download'), button.click()]);
-  return readFile(await download.path(), 'latin1');
 }
 
 test('check 7: ₹1,00,000 at a margin of 5%, 10 days early, has a fee of ₹328.77', async ({
@@ -36,7 +30,7 @@ test('check 7: ₹1,00,000 at a margin of 5%, 10 days early, has a fee of ₹328
   await page.reload();
   await expect(page.getByText('You got')).toBeVisible();
   await expect(page.getByText('₹99,671.23')).toHaveCount(2);
-  expect(await downloaded(page, page.getByRole('button', { name: 'Payout advice' }))).toMatch(/^%PDF/);
+  expect(await downloaded(page.getByRole('button', { name: 'Payout advice' }))).toMatch(/^%PDF/);
 });
 
 test('check 8: at a margin of 9% the receivable shows the waiver, no fee and the whole amount', async ({
@@ -56,7 +50,7 @@ test('check 8: at a margin of 9% the receivable shows the waiver, no fee and the
     .getByRole('button', { name: /Statement/ })
     .first()
     .click();
-  expect(await downloaded(page, page.getByRole('dialog').getByRole('button', { name: 'CSV' }))).toContain(
+  expect(await downloaded(page.getByRole('dialog').getByRole('button', { name: 'CSV' }))).toContain(
     'Wheat,Paid to your bank,-100000,',
   );
 });

@@ -6,30 +6,45 @@ import { join } from 'node:path';
 
 const cli = process.env.E2E_CLI ?? 'dist/server/agri-market.js';
 
-/** The real command line, running the demo on a data folder of its own. */
+const newFolder = () => mkdtemp(join(tmpdir(), 'agri-e2e-'));
+
+/** The real command line, on a data folder of its own. It runs the demo, unless it has an administrator. */
 export class DemoServer {
   url = '';
   log = '';
   private child?: ChildProcess;
 
-  private constructor(readonly data: string) {}
+  private constructor(
+    readonly data: string,
+    private readonly adminPhone?: string,
+  ) {}
 
   /** Starts on a copy of a seeded folder, or seeds a new one. */
   static async launch(snapshot?: string) {
-    const server = new DemoServer(await mkdtemp(join(tmpdir(), 'agri-e2e-')));
+    const server = new DemoServer(await newFolder());
     if (snapshot) await cp(snapshot, server.data, { recursive: true });
-    await server.start().catch(async (error: unknown) => {
-      await server.discard();
+    return server.startOrDiscard();
+  }
+
+  /** Starts `serve` on an empty database. */
+  static async launchService(adminPhone: string) {
+    return new DemoServer(await newFolder(), adminPhone).startOrDiscard();
+  }
+
+  private async startOrDiscard() {
+    await this.start().catch(async (error: unknown) => {
+      await this.discard();
       throw error;
     });
-    return server;
+    return this;
   }
 
   /** After `stop`, it comes back at the same address with the same data. */
   async start() {
     const port = this.url ? new URL(this.url).port : '0';
-    const child = spawn(process.execPath, [cli, 'demo', '--port', port, '--data', this.data], {
-      env: { ...process.env, DATABASE_URL: undefined },
+    const command = this.adminPhone ? 'serve' : 'demo';
+    const child = spawn(process.execPath, [cli, command, '--port', port, '--data', this.data], {
+      env: { ...process.env, DATABASE_URL: undefined, SMS_URL: undefined, ADMIN_PHONE: this.adminPhone },
     });
     this.child = child;
     this.log = '';
@@ -41,7 +56,7 @@ export class DemoServer {
       };
       for (const output of [child.stdout, child.stderr]) output.setEncoding('utf8').on('data', listen);
       child.on('close', () => {
-        reject(new Error(`The demo did not start:\n${this.log}`));
+        reject(new Error(`The server did not start:\n${this.log}`));
       });
     });
   }

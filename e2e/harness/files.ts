@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import type { Locator } from '@playwright/test';
 import PDFDocument from 'pdfkit';
@@ -30,4 +31,10 @@ export const csv = (text: string, name = 'sheet.csv'): SampleFile => ({
 export async function attach(control: Locator, file: SampleFile | Promise<SampleFile>) {
   const [chooser] = await Promise.all([control.page().waitForEvent('filechooser'), control.click()]);
   await chooser.setFiles(await file);
+}
+
+/** Taps the control that downloads a file, and gives the file's bytes as text. */
+export async function downloaded(control: Locator) {
+  const [download] = await Promise.all([control.page().waitForEvent('download'), control.click()]);
+  return readFile(await download.path(), 'latin1');
 }

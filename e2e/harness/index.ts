@@ -6,13 +6,15 @@ import { DemoServer } from './demo-server';
 import { newDevice, watchForErrors, type Visit } from './visit';
 
 export { expect };
-export { attach, csv, pdf, photo } from './files';
+export { attach, csv, downloaded, pdf, photo } from './files';
 export { cutOffApi, goOffline, goOnline } from './visit';
 
 /** A persona, or a phone number. */
 type Who = Persona | (string & {});
 
 interface Fixtures {
+  /** Set with `test.use`, this runs `serve` on an empty database in place of the demo. */
+  adminPhone: string | undefined;
   /** This test's own server, on a copy of the seeded demo. */
   server: DemoServer;
   /** The API as someone, for setting a test up. */
@@ -29,9 +31,13 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
+  adminPhone: [undefined, { option: true }],
+
   server: [
-    async ({}, use, info) => {
-      const server = await DemoServer.launch(process.env.E2E_DEMO_DATA);
+    async ({ adminPhone }, use, info) => {
+      const server = await (adminPhone
+        ? DemoServer.launchService(adminPhone)
+        : DemoServer.launch(process.env.E2E_DEMO_DATA));
       await use(server);
       if (info.status !== info.expectedStatus) console.log(server.log);
       await server.discard();
