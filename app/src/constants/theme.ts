@@ -50,6 +50,9 @@ export const sizes = { header: 52, tabBar: 80, target: 44, button: 48, column: 6
 export const fonts = { regular: 'NotoSansDevanagari-Regular', bold: 'NotoSansDevanagari-SemiBold' } as const;
 
 // Devanagari's vowel marks need taller lines than Latin does.
+/** Words that share one row in fixed columns follow the system's text size only this far, or they would break. */
+export const tightText = { maxFontSizeMultiplier: 1.2 } as const;
+
 export const typeScale = {
   caption: { fontSize: 12, lineHeight: 18 },
   body: { fontSize: 14, lineHeight: 21 },

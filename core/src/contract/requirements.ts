@@ -17,6 +17,7 @@ const facts = z.object({
   target_price: tell.decimal.nullable(),
   status: z.enum(REQUIREMENT_STATUSES),
   /** For a supplier, only its own. */
+  all_quotes: z.int().describe('The reader’s own quotes on it, made or received, however they ended'),
   open_quotes: z.int(),
   created_at: tell.moment,
   actions: tell.actions(['edit', 'close', 'quote']),

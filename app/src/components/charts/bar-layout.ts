@@ -19,6 +19,7 @@ interface Bars {
 }
 
 const WIDEST_BAR = 24;
+const LABEL_GAP = 6;
 const LOWEST_BAR = 2;
 
 export const seriesColor = (series: number) => (series === 0 ? colors.bar : colors.brown);
@@ -32,7 +33,7 @@ export function layOutBars(
   const base = height - labelSize.height - 4;
   const topOf = (value: number) => base - Math.max(LOWEST_BAR, (value / tallest) * (base - labelSize.height));
   const column = width / bars.length;
-  const axisStep = Math.ceil(labelSize.widest(bars.map(({ label }) => label)) / column) || 1;
+  const axisStep = Math.ceil((labelSize.widest(bars.map(({ label }) => label)) + LABEL_GAP) / column) || 1;
   const figureWidth = labelSize.widest(figures.filter((value) => value !== ceiling).map(format));
 
   const layout: Layout = {

@@ -1,16 +1,20 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, type Ink, radius, space } from '@/constants/theme';
 import { Card } from './Card';
 import { Divider } from './Divider';
 import { Row, Stack } from './Layout';
 import { Hint, Text } from './Text';
 
+const TILE_WIDTH = 96;
+
 export function StatTiles({ tiles }: { tiles: { value: string; label: string }[] }) {
+  // Larger text gets fewer tiles to a row, so that no amount breaks in two.
+  const minWidth = TILE_WIDTH * useWindowDimensions().fontScale;
   return (
     <Row align="stretch" wrap>
       {tiles.map(({ value, label }) => (
-        <Card key={label} look="cream" style={styles.tile}>
+        <Card key={label} look="cream" style={[styles.tile, { minWidth }]}>
           <Text bold ink="brown" align="center">
             {value}
           </Text>
@@ -116,7 +120,7 @@ export function ProgressBar({
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, minWidth: 96, gap: 0, paddingHorizontal: space.xs, paddingVertical: space.sm },
+  tile: { flex: 1, gap: 0, paddingHorizontal: space.xs, paddingVertical: space.sm },
   value: { maxWidth: '62%' },
   whole: { flexShrink: 0 },
   figure: { flexShrink: 1 },

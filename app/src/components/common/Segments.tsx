@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { colors, radius, sizes, space } from '@/constants/theme';
+import { colors, radius, sizes, space, tightText } from '@/constants/theme';
 import { Hint, Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -42,11 +42,12 @@ export function Segments<Value extends string | number>({
                 bold={chosen}
                 ink={chosen ? 'white' : 'secondary'}
                 align="center"
+                {...tightText}
               >
                 {option.label}
               </Text>
               {!!option.count && (
-                <Hint bold ink="text" align="center" style={styles.count}>
+                <Hint bold ink="text" align="center" style={styles.count} {...tightText}>
                   {option.count}
                 </Hint>
               )}

@@ -17,6 +17,7 @@ import {
 import { useFormats } from '@/hooks/useFormats';
 import { useToday } from '@/hooks/useNow';
 import { useAppNavigation } from '@/navigation/routes';
+import { AwaitedRepayments } from './AwaitedRepayments';
 import { RepaySheet } from './RepaySheet';
 
 function NextDue({ due, onRepay }: { due: NonNullable<CreditLine['next_due']>; onRepay: () => void }) {
@@ -44,33 +45,36 @@ export function LineCard({ line }: { line: CreditLine }) {
   const [repaying, setRepaying] = useState<string | null>(null);
   const { limit, used, next_due } = line;
   return (
-    <Card label={t('credit.line.title')}>
-      <Row spread align="flex-start">
-        <Figure size="title" label={t('credit.line.title')} value={rupees(limit)} />
-        <Link label={t('credit.line.askMore')} onPress={() => navigation.navigate('CreditApplication')} />
-      </Row>
-      <ProgressBar
-        color="brown"
-        share={hundredths(used) / hundredths(limit)}
-        label={t('credit.line.usage', { used, limit })}
-      />
-      <Row spread>
-        <Figure label={t('credit.line.used')} value={rupees(used)} />
-        <Figure
-          align="right"
-          ink="action"
-          label={t('credit.line.available')}
-          value={rupees(line.available)}
+    <>
+      <Card label={t('credit.line.title')}>
+        <Row spread align="flex-start">
+          <Figure size="title" label={t('credit.line.title')} value={rupees(limit)} />
+          <Link label={t('credit.line.askMore')} onPress={() => navigation.navigate('CreditApplication')} />
+        </Row>
+        <ProgressBar
+          color="brown"
+          share={hundredths(used) / hundredths(limit)}
+          label={t('credit.line.usage', { used, limit })}
         />
-      </Row>
-      {!!line.blocked && <Notice tone="error" text={line.blocked} />}
-      <Divider />
-      {next_due ? (
-        <NextDue due={next_due} onRepay={() => setRepaying(next_due.loan_id)} />
-      ) : (
-        <Hint>{t('credit.line.nothingDue')}</Hint>
-      )}
-      {!!repaying && <RepaySheet id={repaying} start="due" onClose={() => setRepaying(null)} />}
-    </Card>
+        <Row spread>
+          <Figure label={t('credit.line.used')} value={rupees(used)} />
+          <Figure
+            align="right"
+            ink="action"
+            label={t('credit.line.available')}
+            value={rupees(line.available)}
+          />
+        </Row>
+        {!!line.blocked && <Notice tone="error" text={line.blocked} />}
+        <Divider />
+        {next_due ? (
+          <NextDue due={next_due} onRepay={() => setRepaying(next_due.loan_id)} />
+        ) : (
+          <Hint>{t('credit.line.nothingDue')}</Hint>
+        )}
+        {!!repaying && <RepaySheet id={repaying} start="due" onClose={() => setRepaying(null)} />}
+      </Card>
+      {next_due && !repaying && <AwaitedRepayments loanId={next_due.loan_id} />}
+    </>
   );
 }

@@ -64,6 +64,7 @@ function RepayForm({
       submitLabel={amount ? t('credit.repay.pay', { amount }) : t('credit.repay.action')}
       onClose={onClose}
     >
+      {loan.awaited_transfer_ids.length > 0 && !form.busy && <Notice text={t('credit.repay.awaited')} />}
       <RupeesField
         label={t('credit.repay.amount')}
         hint={t('credit.repay.anyPart')}

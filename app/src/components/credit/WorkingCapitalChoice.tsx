@@ -31,7 +31,7 @@ function WhyNot({ option: { blocked, available, needed } }: { option: WorkingCap
   return (
     <>
       <Notice
-        tone="error"
+        tone={blocked.code === 'no_credit_line' ? 'neutral' : 'error'}
         title={
           isShort
             ? t('credit.choice.shortBy', { amount: hundredths(needed) - hundredths(available) })

@@ -2,7 +2,7 @@ import { ROLES } from '@agri/core/rules/businesses';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useHome } from '@/api/home';
-import { colors, radius, sizes, space } from '@/constants/theme';
+import { colors, radius, sizes, space, tightText } from '@/constants/theme';
 import { useBusiness, useSession } from '@/context/session';
 import { useAppNavigation } from '@/navigation/routes';
 import { Hint, IconButton, Row, Segments, Stack, Text, VerifiedMark } from '../common';
@@ -24,12 +24,14 @@ export function HomeHeader() {
       <Row gap="xs" style={[frame.column, styles.header]}>
         <Stack gap="none" grow>
           <Row gap="xs">
-            <Text role="heading" bold size="lead" numberOfLines={1}>
+            <Text role="heading" bold size="lead" numberOfLines={1} {...tightText}>
               {legal_name}
             </Text>
             {status === 'verified' && <VerifiedMark />}
           </Row>
-          <Hint numberOfLines={1}>{state ? t('common.place', { district, state }) : district}</Hint>
+          <Hint numberOfLines={1} {...tightText}>
+            {state ? t('common.place', { district, state }) : district}
+          </Hint>
         </Stack>
         {roles.length > 1 && (
           <Segments

@@ -51,7 +51,7 @@ export function OpenActions({ actions }: { actions: Waiting[] }) {
       <Strip
         tone={actions.some(urgent) ? 'error' : 'waiting'}
         icon="flash"
-        text={ordered.map(word).join(' · ')}
+        text={ordered.map((action) => word(action).replace(' ', '\u00a0')).join('\u00a0· ')}
         lines={2}
         onPress={() => setListing(true)}
       />

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '@/constants/theme';
+import { colors, radius, space, tightText } from '@/constants/theme';
 import type { TabParams } from '@/navigation/routes';
 import { Hint, Icon, Touchable } from '../common';
 import { frame } from '../common/frame';
@@ -46,7 +46,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
               style={[styles.tab, active && styles.active]}
             >
               <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} size={22} ink={ink} />
-              <Hint bold={active} ink={ink} numberOfLines={1} adjustsFontSizeToFit>
+              <Hint bold={active} ink={ink} numberOfLines={1} adjustsFontSizeToFit {...tightText}>
                 {t(`shell.tabs.${name}`)}
               </Hint>
             </Touchable>

@@ -22,6 +22,9 @@ interface Props {
 export function LotCard({ lot, price, priceNote, corner, selected, onPress, children }: Props) {
   const { t } = useTranslation();
   const { commodity, rupees } = useFormats();
+  // What follows a name in brackets is set small, so that a long name takes two lines at most.
+  const [name, kind] = commodity(lot.commodity_id).split(/ (?=\()/);
+  const grade = t('common.grade', { grade: lot.grade }).replace(' ', '\u00a0');
   return (
     <Card flush look={selected ? 'selected' : 'amber'} onPress={onPress} style={styles.card}>
       <View style={styles.picture}>
@@ -36,8 +39,7 @@ export function LotCard({ lot, price, priceNote, corner, selected, onPress, chil
       <Stack gap="none" grow style={styles.words}>
         <Row spread align="flex-start" gap="xs">
           <Text bold size="lead" grow>
-            {commodity(lot.commodity_id)}{' '}
-            <Hint>{t('common.grade', { grade: lot.grade }).replace(' ', '\u00a0')}</Hint>
+            {name} <Hint>{kind ? `${kind} ${grade}` : grade}</Hint>
           </Text>
           {corner}
         </Row>

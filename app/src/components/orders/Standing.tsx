@@ -3,6 +3,7 @@ import type { BuyersOrder, Order } from '@/api/orders';
 import { useTimeSpan } from '@/hooks/useTimeSpan';
 import { Notice } from '../common';
 import { BankTransferCard } from '../payouts/BankTransferCard';
+import { AgainstAsk } from './AgainstAsk';
 
 function Payment({ order: { view, status, payment, payment_due_date, lapses_at } }: { order: BuyersOrder }) {
   const { t } = useTranslation();
@@ -54,7 +55,11 @@ export function Standing({ order }: { order: Order }) {
           icon="time-outline"
           title={t(`orders.standing.${view === 'supplier' ? 'selling' : 'buying'}.${stage}`)}
           text={t('orders.standing.holds', { span: timeSpan(order.expires_at) })}
-        />
+        >
+          {order.view === 'supplier' && waiting_for === 'supplier' && !!order.lot_id && (
+            <AgainstAsk lotId={order.lot_id} offer={order.supplier_price} />
+          )}
+        </Notice>
       )}
       {view === 'supplier' ? (
         status === 'confirmed' && (

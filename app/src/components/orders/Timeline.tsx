@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Order } from '@/api/orders';
-import { colors } from '@/constants/theme';
+import { colors, tightText } from '@/constants/theme';
 import { useFormats } from '@/hooks/useFormats';
 import { Hint, Icon, Row } from '../common';
 
@@ -44,10 +44,17 @@ export function Timeline({ order }: { order: Order }) {
               bold={current}
               ink={current ? 'action' : at ? 'text' : 'secondary'}
               style={styles.label}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              {...tightText}
             >
               {t(`orders.steps.${step}`)}
             </Hint>
-            {!!(at || by) && <Hint align="center">{at ? day(at) : t('orders.by', { by })}</Hint>}
+            {!!(at || by) && (
+              <Hint align="center" {...tightText}>
+                {at ? day(at) : t('orders.by', { by })}
+              </Hint>
+            )}
           </View>
         );
       })}

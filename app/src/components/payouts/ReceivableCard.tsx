@@ -1,4 +1,5 @@
 import { daysBetween } from '@agri/core/rules/dates';
+import { hundredths } from '@agri/core/rules/decimal';
 import { reference } from '@agri/core/rules/references';
 import { useTranslation } from 'react-i18next';
 import type { Receivable } from '@/api/receivables';
@@ -26,15 +27,17 @@ function Figures({ receivable }: { receivable: Receivable }) {
       return { label: t('receivables.payingOn'), value: day(pay_on) };
     return { label: t('receivables.dueIn', { count: daysBetween(today, due_date) }), value: day(due_date) };
   }
+  // While early payment is blocked, the figure is what the due date brings.
+  const withheld = !!actions.take_early?.blocked;
   const net = paid_on
     ? 'receivables.youGot'
-    : actions.take_early
+    : actions.take_early && !withheld
       ? 'receivables.youGetToday'
       : 'receivables.youGet';
   return (
     <Row spread wrap align="flex-start">
       <Figure size="body" {...when()} />
-      {days_early > 0 && (
+      {days_early > 0 && !withheld && (
         <Figure
           size="body"
           label={t('receivables.earlyFee')}
@@ -42,7 +45,14 @@ function Figures({ receivable }: { receivable: Receivable }) {
           ink={waived ? 'action' : 'text'}
         />
       )}
-      <Figure size="body" align="right" label={t(net)} value={rupees(receivable.net_amount)} />
+      <Figure
+        size="body"
+        align="right"
+        label={t(net)}
+        value={rupees(
+          withheld ? hundredths(receivable.net_amount) + hundredths(receivable.fee) : receivable.net_amount,
+        )}
+      />
     </Row>
   );
 }

@@ -6,9 +6,15 @@ import { useAppNavigation } from '@/navigation/routes';
 import { Card, Hint, Ribbon, Row, Text } from '../common';
 import { RequirementHeading } from './RequirementHeading';
 
-function Standing({ requirement: { view, status, open_quotes: count } }: { requirement: Requirement }) {
+function Standing({
+  requirement: { view, status, open_quotes: count, all_quotes },
+}: {
+  requirement: Requirement;
+}) {
   const { t } = useTranslation();
   if (status !== 'open') return <Ribbon tone="neutral" label={t(`requirements.statuses.${status}`)} />;
+  if (view === 'supplier' && !count && all_quotes)
+    return <Ribbon tone="neutral" label={t('requirements.quotedBefore')} />;
   if (view === 'supplier')
     return (
       <Ribbon
@@ -19,7 +25,7 @@ function Standing({ requirement: { view, status, open_quotes: count } }: { requi
   return (
     <Ribbon
       tone={count ? 'success' : 'waiting'}
-      label={count ? t('requirements.quotes', { count }) : t('requirements.statuses.open')}
+      label={count ? t('requirements.openQuotes', { count }) : t('requirements.statuses.open')}
     />
   );
 }

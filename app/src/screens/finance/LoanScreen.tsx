@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLoan } from '@/api/credit';
 import { Body, Loaded, Page } from '@/components/common';
+import { AwaitedRepayments } from '@/components/credit/AwaitedRepayments';
 import { LoanNotices, LoanOverview, PayoffCard } from '@/components/credit/LoanOverview';
 import { LoanPapers } from '@/components/credit/LoanPapers';
 import { useLoanName } from '@/components/credit/LoanRow';
@@ -9,7 +10,6 @@ import { RepayBar } from '@/components/credit/RepayBar';
 import { RepaySheet, type Sum } from '@/components/credit/RepaySheet';
 import { Schedule } from '@/components/credit/Schedule';
 import { Transactions } from '@/components/credit/Transactions';
-import { BankTransferCard } from '@/components/payouts/BankTransferCard';
 import { useParams } from '@/navigation/routes';
 
 export default function LoanScreen() {
@@ -29,8 +29,7 @@ export default function LoanScreen() {
             <Body>
               <LoanOverview loan={loan} />
               <LoanNotices loan={loan} onLeave={payOff} />
-              {!repaying &&
-                loan.awaited_transfer_ids.map((id) => <BankTransferCard key={id} transferId={id} />)}
+              {!repaying && <AwaitedRepayments loanId={loan.id} />}
               <Schedule loan={loan} />
               {loan.actions.repay && <PayoffCard loan={loan} onPayOff={payOff} />}
               <Transactions transactions={loan.transactions} />

@@ -5,7 +5,7 @@ import { IconRow, Link, Notice, Sheet, ShowMore, Stack, SubmitButton } from '../
 import { ConfirmSheet } from '../../forms';
 
 /** Makes the next file for the bank, and fetches an earlier one again if its download was lost. */
-export function BankFiles() {
+export function BankFiles({ onMade }: { onMade: () => void }) {
   const { t } = useTranslation();
   const files = useBankFiles();
   const make = useMakeBankFile();
@@ -36,7 +36,7 @@ export function BankFiles() {
           title={t('transfers.desk.file.make')}
           text={t('transfers.desk.file.makeHint')}
           confirmLabel={sizeOf(next)}
-          onConfirm={() => make.send({}).then(download)}
+          onConfirm={() => make.send({}).then(download).then(onMade)}
           onClose={close}
         />
       )}

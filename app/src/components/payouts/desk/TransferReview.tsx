@@ -1,4 +1,4 @@
-import { hundredths } from '@agri/core/rules/decimal';
+import { hundredths, lakhGrouped } from '@agri/core/rules/decimal';
 import { amountRule, dayRule } from '@agri/core/rules/fields';
 import { utrRule } from '@agri/core/rules/identifiers';
 import { reference } from '@agri/core/rules/references';
@@ -19,7 +19,7 @@ function ConfirmTransferSheet({ transfer, onClose }: { transfer: DeskTransfer; o
   const confirm = useConfirmTransfer();
   const { id, direction } = transfer;
   const form = useForm({
-    initial: { utr: transfer.utr ?? '', value_date: today, amount: transfer.amount },
+    initial: { utr: transfer.utr ?? '', value_date: today, amount: lakhGrouped(hundredths(transfer.amount)) },
     rules: { utr: utrRule, value_date: dayRule, amount: amountRule },
     onSubmit: (body) => confirm.send({ params: { id }, body }).then(onClose),
   });

@@ -10,7 +10,7 @@ import { TransferReview } from './TransferReview';
 
 interface Props {
   stages: [TransferStage, ...TransferStage[]];
-  tools?: ReactNode;
+  tools?: (showStage: (stage: TransferStage) => void) => ReactNode;
 }
 
 /** Money in and money out are worked in the same way, through their own stages. */
@@ -24,7 +24,7 @@ export function TransfersDesk({ stages, tools }: Props) {
       query={useDeskTransfers(stage)}
       header={
         <Stack>
-          {tools}
+          {tools?.(setStage)}
           <FilterChips
             label={t('transfers.desk.stage')}
             options={options}

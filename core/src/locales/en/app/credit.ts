@@ -13,7 +13,7 @@ export const credit = {
   },
   history: {
     title: 'Paid on time',
-    count: '{{onTime}} of {{due}} payments',
+    count: '{{onTime}} of {{due}} on time',
     caption:
       '{{from, fullMonth}} to {{to, fullMonth}}. A gap means that nothing was due. Tap a month to see its payments.',
     none: 'Nothing has fallen due yet. Each order, draw and instalment that you pay builds this record.',
@@ -114,6 +114,8 @@ export const credit = {
     title: 'Repay {{reference}}',
     amount: 'Amount',
     sums: { due: 'Due {{amount, rupees}}', payoff: 'Pay off {{amount, rupees}}' },
+    awaited:
+      'We are still waiting for a bank transfer that you started. This payment would be in addition to it.',
     anyPart: 'You can pay any part of it.',
     goesTo: 'Where it goes',
     afterwards: 'After this payment',

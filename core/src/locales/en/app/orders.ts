@@ -103,6 +103,8 @@ export const orders = {
     acceptHint: 'You will get {{amount, rupees}} for {{qty, number}} quintals, if the buyer then confirms.',
     counter: 'Counter',
     price: 'Your price',
+    belowAsk:
+      '{{offer, rupees}} is {{below, rupees}} below your ask of {{ask_price, rupees}} for lot {{lot}}.',
     counterHint: 'The offer is {{price, rupees}} per quintal.',
     decline: 'Decline the offer',
     declineHint: 'Declining {{price, rupees}} per quintal ends this order. Counter instead to keep talking.',

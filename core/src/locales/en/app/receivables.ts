@@ -4,7 +4,7 @@ export const receivables = {
   yourPayment: 'Your payment',
   forOrder: 'Payment for {{order}}',
   openOrder: 'Order {{order}}',
-  summary: '{{order}} · {{commodity_id, commodity}}, {{qty, number}} quintals',
+  summary: '{{order}} · {{commodity_id, commodity}}, {{qty, number}}\u00a0qtl',
   details: 'Details',
   statuses: { open: 'Open', early_requested: 'Early payment set' },
   paying: 'With the bank',
@@ -34,7 +34,7 @@ export const receivables = {
   noneDueHint: 'A payment appears here as soon as an order of yours is delivered.',
   nonePaid: 'No payments yet',
   nonePaidHint: 'Each payment appears here, with its advice.',
-  onOffer: 'on offer',
+  onOffer: 'on sale',
   soldThisMonth: 'sold this month',
   toReceive: 'to receive',
   statement: 'Statement',
@@ -85,6 +85,6 @@ export const receivables = {
   sales: {
     title: 'Monthly sales',
     total: '6 months, {{total, rupees}}',
-    caption: '₹ lakh, {{from, month}} to {{to, fullMonth}}',
+    caption: '₹ lakh, {{from, fullMonth}} to {{to, fullMonth}}',
   },
 };

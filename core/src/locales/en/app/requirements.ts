@@ -3,7 +3,7 @@ export const requirements = {
   statuses: { open: 'Open', filled: 'Filled', closed: 'Closed' },
   wanted: '{{qty, number}} quintals to {{district}}, {{window_start, day}} to {{window_end, day}}',
   target: {
-    buyer: 'Target {{target_price, rupees}} per quintal, before freight and GST',
+    buyer: 'Target {{target_price, rupees}}/qtl + freight and GST',
     supplier: 'Target {{target_price, rupees}} per quintal to you',
   },
   filled: '{{qty_filled, number}} of {{qty, number}} quintals filled',
@@ -19,6 +19,8 @@ export const requirements = {
   windowStart: 'Deliver from',
   windowEnd: 'Deliver by',
 
+  openQuotes_one: '{{count}} open quote',
+  openQuotes_other: '{{count}} open quotes',
   quotes_one: '{{count}} quote',
   quotes_other: '{{count}} quotes',
   noQuotes: 'No quotes yet',
@@ -52,6 +54,7 @@ export const requirements = {
   inbox: 'What buyers want',
   noMatches: 'No requirement matches you just now',
   noMatchesHint: 'You see those for the commodities that you deal in or list, once you are verified.',
+  quotedBefore: 'Quoted before',
   toQuote: 'To quote',
   quoted: 'Quoted',
   myQuotes: 'My quotes',

@@ -13,7 +13,7 @@ export const credit = {
   },
   history: {
     title: 'समय पर भुगतान',
-    count: '{{due}} में से {{onTime}} भुगतान',
+    count: '{{due}} में से {{onTime}} समय पर',
     caption:
       '{{from, fullMonth}} से {{to, fullMonth}} तक। खाली महीने में कुछ चुकाना नहीं था। भुगतान देखने के लिए महीना छुएँ।',
     none: 'अभी तक किसी भुगतान की तारीख नहीं आई। हर ऑर्डर, उधार और किस्त के भुगतान से यह रिकॉर्ड बनता है।',
@@ -107,6 +107,7 @@ export const credit = {
     title: '{{reference}} चुकाएँ',
     amount: 'रकम',
     sums: { due: 'देना है {{amount, rupees}}', payoff: 'पूरा {{amount, rupees}}' },
+    awaited: 'आपके शुरू किए एक बैंक ट्रांसफ़र का अभी इंतज़ार है। यह भुगतान उसके अलावा होगा।',
     anyPart: 'आप कितनी भी रकम चुका सकते हैं।',
     goesTo: 'रकम कहाँ लगेगी',
     afterwards: 'इस भुगतान के बाद',

@@ -100,6 +100,8 @@ export const orders = {
     acceptHint: 'खरीदार के पक्का करने पर आपको {{qty, number}} क्विंटल के {{amount, rupees}} मिलेंगे।',
     counter: 'अपना भाव बताएँ',
     price: 'आपका भाव',
+    belowAsk:
+      'लॉट {{lot}} का आपका भाव {{ask_price, rupees}} है। {{offer, rupees}} उससे {{below, rupees}} कम है।',
     counterHint: 'ऑफ़र {{price, rupees}} प्रति क्विंटल का है।',
     decline: 'ऑफ़र मना करें',
     declineHint:

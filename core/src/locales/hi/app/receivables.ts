@@ -84,6 +84,6 @@ export const receivables = {
   sales: {
     title: 'महीनेवार बिक्री',
     total: '6 महीने, {{total, rupees}}',
-    caption: '₹ लाख, {{from, month}} से {{to, fullMonth}}',
+    caption: '₹ लाख, {{from, fullMonth}} से {{to, fullMonth}}',
   },
 };

@@ -19,6 +19,8 @@ export const requirements = {
   windowStart: 'डिलीवरी कब से',
   windowEnd: 'डिलीवरी कब तक',
 
+  openQuotes_one: '{{count}} चालू कोटेशन',
+  openQuotes_other: '{{count}} चालू कोटेशन',
   quotes_one: '{{count}} कोटेशन',
   quotes_other: '{{count}} कोटेशन',
   noQuotes: 'अभी कोई कोटेशन नहीं',
@@ -52,6 +54,7 @@ export const requirements = {
   inbox: 'खरीदारों की माँग',
   noMatches: 'अभी आपके लायक कोई ज़रूरत नहीं',
   noMatchesHint: 'सत्यापन के बाद, आपकी फसलों और लॉट से जुड़ी ज़रूरतें यहाँ दिखती हैं।',
+  quotedBefore: 'पहले कोटेशन दिया',
   toQuote: 'कोटेशन दें',
   quoted: 'कोटेशन दिया',
   myQuotes: 'मेरे कोटेशन',

@@ -24,7 +24,7 @@ export const delivery = {
     only_full_refund: 'जो ऑर्डर पहुँचा ही नहीं, उसकी पूरी रकम ही लौटाई जा सकती है।',
   },
   notices: {
-    lorry_to_load: 'ऑर्डर {{order}} का {{qty, number}} क्विंटल माल भरने ट्रक {{vehicle}} {{on, day}} को आएगा।',
+    lorry_to_load: 'ट्रक {{vehicle}} ऑर्डर {{order}} का {{qty, number}} क्विंटल माल भरने {{on, day}} को आएगा।',
     lorry_assigned: 'ट्रक {{vehicle}} ऑर्डर {{order}} का {{qty, number}} क्विंटल माल {{eta, moment}} तक लाएगा।',
     lorry_rebooked: 'ऑर्डर {{order}} के ट्रक में बदलाव हुआ है: {{vehicle}}, पहुँचने का समय {{eta, moment}}।',
     lorry_called_off: 'ट्रक {{vehicle}} अब ऑर्डर {{order}} नहीं ले जाएगा। हम दूसरा ट्रक लगा रहे हैं।',

@@ -58,6 +58,7 @@ test('matching suppliers are told, see the target net of the margin, and see no 
   expect((await rival.attempt('GET /quotes/:id', { params: { id: own.id } })).status).toBe(404);
   expect(await quotesSeenBy(buyer)).toMatchObject(Array(2).fill({ status: 'submitted', buyer_price: null }));
   expect([(await read()).open_quotes, (await read(supplier)).open_quotes]).toEqual([2, 1]);
+  expect([(await read()).all_quotes, (await read(supplier)).all_quotes]).toEqual([2, 1]);
 });
 
 test('a quote is priced by staff or by the standing margin, and expires 48 hours from its submission', async () => {

@@ -31,6 +31,7 @@ function requirementRows(ctx: Context, { id }: Business, where: SQL | undefined)
       requirement: requirements,
       buyer: partyColumns.buyer,
       margin: commodities.margin_pct,
+      all_quotes: ctx.db.$count(quotes, and(onRequirement, ownQuotes)),
       open_quotes: ctx.db.$count(quotes, and(onRequirement, ownQuotes, stillOpen(ctx))),
     })
     .from(requirements)
