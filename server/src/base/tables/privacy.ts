@@ -32,11 +32,14 @@ export const archivedPapers = pgTable(
       .notNull()
       .references(() => businesses.id),
     party_name: text().notNull(),
+    party_gstin: text(),
+    /** The tax paper that it is the original of. */
+    document_id: uuid(),
     kind: text({ enum: ARCHIVE_KINDS }).notNull(),
     reference: text().notNull(),
     issued_on: day().notNull(),
     paper: jsonb().$type<Paper>().notNull(),
     kept_until: day().notNull(),
   },
-  (table) => [index().on(table.reference), index().on(table.kept_until)],
+  (table) => [index().on(table.reference), index().on(table.document_id), index().on(table.kept_until)],
 );

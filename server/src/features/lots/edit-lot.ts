@@ -39,6 +39,7 @@ export async function editLot(
   // Topping up a lot that had sold out puts it back on sale.
   const goesLive =
     before.status !== 'live' && (status === 'live' || (counted && before.status === 'sold_out'));
+  if (goesLive && actor.business.deletion_requested_at) refuse('party_not_trading');
   if (goesLive) ensureClear(whyNotPublish(edited));
 
   const repriced = differs('ask_price') || differs('commodity_id') || goesLive;

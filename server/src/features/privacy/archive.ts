@@ -1,4 +1,5 @@
 import type { Read } from '@agri/core/contract/index';
+import type { Language } from '@agri/core/locales/languages';
 import { addMonths, dayOf } from '@agri/core/rules/dates';
 import { ARCHIVE_YEARS } from '@agri/core/rules/privacy';
 import { reference } from '@agri/core/rules/references';
@@ -14,6 +15,8 @@ import type { Business } from '../../base/tables/accounts';
 import { loans } from '../../base/tables/credit';
 import { archivedPapers } from '../../base/tables/privacy';
 import { keyFactsPaper } from '../credit/papers/key-facts-paper';
+import { layOut } from '../documents/layout';
+import { anonymiseTaxPaper, taxPapersNaming } from './erase/tax-papers';
 
 async function loanAgreementsOf(ctx: Context, business: Business) {
   const theirs = await ctx.db
@@ -29,14 +32,23 @@ async function loanAgreementsOf(ctx: Context, business: Business) {
   }));
 }
 
-export async function archivePapersOf(ctx: Context, business: Business): Promise<void> {
+export async function archivePapersOf(ctx: Context, business: Business, language: Language): Promise<void> {
   const keeping = {
     business_id: business.id,
     party_name: business.legal_name,
+    party_gstin: business.gstin,
     kept_until: addMonths(ctx.today, 12 * ARCHIVE_YEARS),
   };
   for (const paper of await loanAgreementsOf(ctx, business))
     await ctx.db.insert(archivedPapers).values({ ...paper, ...keeping });
+  for (const issued of await taxPapersNaming(ctx, business)) {
+    const { id: document_id, number, issued_on } = issued;
+    const paper = layOut(issued, language);
+    await ctx.db
+      .insert(archivedPapers)
+      .values({ kind: 'tax_paper', document_id, reference: number, issued_on, paper, ...keeping });
+    await anonymiseTaxPaper(ctx, issued, business);
+  }
 }
 
 export async function listArchive(ctx: Context, query: Read<'GET /ops/archive', 'query'>) {

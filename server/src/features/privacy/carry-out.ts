@@ -37,7 +37,7 @@ async function carryOut(ctx: Context, request: DeletionRequest): Promise<void> {
   if (hasStayedOn({ user, business })) return;
   if (business) {
     await leaveMarket(ctx, business.id);
-    await archivePapersOf(ctx, business);
+    await archivePapersOf(ctx, business, user.language);
     await eraseReasons(ctx, business.id);
     await anonymiseTrade(ctx, business.id);
     await eraseFinances(ctx, business.id);
