@@ -6,7 +6,7 @@ const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
 async function openLot(page, search, text) {
   await page.getByRole('searchbox').fill(search);
-  await expect(shown(page, 'Turmeric (dried)')).toHaveCount(0);
+  await expect(page.getByRole('button', { name: /Turmeric.*per quintal/ })).toHaveCount(0);
   await page.getByRole('button', { name: text }).first().click();
 }
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, type Ink, inks, radius, space, type Tone, tones } from '@/constants/theme';
+import { colors, type Ink, inks, radius, space, tightText, type Tone, tones } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Hint } from './Text';
@@ -51,7 +51,9 @@ export function PictureTag({ label, icon }: Omit<Props, 'tone'>) {
   return (
     <Row gap="xs" style={[styles.chip, styles.overPicture]}>
       {icon && <Icon name={icon} size={12} ink="white" />}
-      <Hint ink="white">{label}</Hint>
+      <Hint ink="white" {...tightText}>
+        {label}
+      </Hint>
     </Row>
   );
 }

@@ -14,7 +14,7 @@ export function Section({
 }) {
   return (
     <Stack gap="sm">
-      <Row spread>
+      <Row spread wrap>
         <Text role="heading" aria-level={2} bold size="lead">
           {title}
         </Text>

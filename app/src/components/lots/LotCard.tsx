@@ -22,8 +22,8 @@ interface Props {
 export function LotCard({ lot, price, priceNote, corner, selected, onPress, children }: Props) {
   const { t } = useTranslation();
   const { commodity, rupees } = useFormats();
-  // What follows a name in brackets is set small, so that a long name takes two lines at most.
-  const [name, kind] = commodity(lot.commodity_id).split(/ (?=\()/);
+  // What follows a name in brackets goes on the grade's line, so that the name itself fits beside the corner.
+  const [name, kind] = commodity(lot.commodity_id).split(/ \(|\)/);
   const grade = t('common.grade', { grade: lot.grade }).replace(' ', '\u00a0');
   return (
     <Card flush look={selected ? 'selected' : 'amber'} onPress={onPress} style={styles.card}>
@@ -37,12 +37,13 @@ export function LotCard({ lot, price, priceNote, corner, selected, onPress, chil
         <PictureTag icon="document-text" label={t('market.proofs', { count: lot.proof_count })} />
       </View>
       <Stack gap="none" grow style={styles.words}>
-        <Row spread align="flex-start" gap="xs">
-          <Text bold size="lead" grow>
-            {name} <Hint>{kind ? `${kind} ${grade}` : grade}</Hint>
+        <Row spread wrap align="flex-start" gap="xs">
+          <Text bold size="lead">
+            {name} {!kind && <Hint>{grade}</Hint>}
           </Text>
           {corner}
         </Row>
+        {!!kind && <Hint>{`${grade} · ${kind}`}</Hint>}
         <Text bold size="title" ink="action">
           {rupees(price)} <Hint>{priceNote}</Hint>
         </Text>

@@ -54,7 +54,7 @@ export const market = {
   },
   prices: {
     title: 'खुले भाव',
-    of: '{{id, commodity}} के भाव',
+    of: '{{id, commodity}}: भाव',
     see: 'भाव देखें',
     trend: 'भाव का रुझान',
     recent: 'पिछले 30 दिन के सौदे',
