@@ -37,7 +37,7 @@ test('while PostgreSQL restarts under load the server answers 503, and it recove
   await market.closeAndCheck();
 });
 
-test.runIf(canMount)('a full disk is named as such, breaks no record, and needs only space', async () => {
+test.runIf(canMount())('a full disk is named as such, breaks no record, and needs only space', async () => {
   const disk = await smallDisk();
   const market = await openBusyMarket(disk.folder);
   for (let time = 0; time < 3; time++) {

@@ -1,10 +1,11 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { rm, statfs, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 import { scratchFolder } from '../scratch';
 
-export const canMount = process.platform === 'linux' && process.getuid() === 0;
+/** Root on Linux can, except in a container that withholds the right. */
+export const canMount = () => spawnSync('unshare', ['--mount', 'true']).status === 0;
 
 /** A folder on a file system of its own, which can be filled to the last byte. */
 export async function smallDisk() {
