@@ -8,6 +8,10 @@ export function chanceFrom(seed: number) {
   return {
     between,
     percent: (likelihood: number) => fraction() * 100 < likelihood,
+    byWeight<Item>(choices: readonly [weight: number, item: Item][]) {
+      let left = fraction() * choices.reduce((sum, [weight]) => sum + weight, 0);
+      return choices.find(([weight]) => (left -= weight) < 0)[1];
+    },
     oneOf: <Item>(items: readonly Item[]) => items[between(0, items.length - 1)],
   };
 }

@@ -20,7 +20,7 @@ export const deliveryMoves: Move[] = [
     body: {
       vehicle_no: `MH24AU${world.chance.between(1000, 9999)}`,
       transporter: 'Godavari Roadlines',
-      qty: world.chance.percent(75) ? toDecimal(order.unbooked) : near(world, order.qty, 30, 70),
+      qty: world.chance.percent(60) ? toDecimal(order.unbooked) : near(world, order.qty, 30, 70),
       eta: after(world.stage.clock.now(), DAY).toISOString(),
     },
   })),
@@ -52,7 +52,15 @@ export const deliveryMoves: Move[] = [
       return { by: world.stage.staff, body: { note: reason, shipments } };
     },
   ),
-  onRow(1, 'POST /ops/orders/:id/close-short', ['orders', underWay], staffDecision),
+  onRow(
+    12,
+    'POST /ops/orders/:id/close-short',
+    [
+      'orders',
+      `${underWay} and promised_date < :today - 2 and id in (select order_id from shipments where delivered_at is not null)`,
+    ],
+    staffDecision,
+  ),
   onRow(1, 'POST /orders/:id/dispute', ['orders', underWay], staffDecision),
   onRow(4, 'POST /orders/:id/accept-quality', ['orders', "status = 'delivered'"], (order, { as }) => ({
     by: as(order.buyer_id),

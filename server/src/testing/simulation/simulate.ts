@@ -10,9 +10,7 @@ import { moneyMoves } from './money-moves';
 import { tradeMoves } from './trade-moves';
 import { openWorld, type Request, type World } from './world';
 
-const PLANS = [...tradeMoves, ...deliveryMoves, ...moneyMoves, ...accountMoves].flatMap(([weight, plan]) =>
-  Array.from({ length: weight }, () => plan),
-);
+const MOVES = [...tradeMoves, ...deliveryMoves, ...moneyMoves, ...accountMoves];
 const JUMPS_IN_HOURS = [1, 1, 2, 2, 5, 5, 13, 25, 49, 73, 16 * 24, 45 * 24];
 const PERCENT = {
   clockJump: 4,
@@ -48,7 +46,7 @@ function upsetProvider({ stage, chance }: World) {
 
 async function nextRequest(world: World): Promise<Request> {
   const { chance, stage, businesses } = world;
-  const request = await chance.oneOf(PLANS)(world);
+  const request = await chance.byWeight(MOVES)(world);
   if (!request) return nextRequest(world);
   return chance.percent(PERCENT.wrongCaller)
     ? { ...request, by: chance.oneOf([...businesses, stage.staff]) }
@@ -73,6 +71,7 @@ export async function simulate(seed: number, steps: number, tally: Tally = {}): 
     if (jobsRun) await stage.runJobs();
   }
 
+  /** Says whether it was accepted. */
   async function send({ by, call, id, body = {} }: Request) {
     const parts = { params: { id }, body, headers: { 'idempotency-key': randomUUID() } };
     const before = await fingerprint();
@@ -90,17 +89,29 @@ export async function simulate(seed: number, steps: number, tally: Tally = {}): 
       );
       expect(await fingerprint(), `A repeat changed something. ${where()}`).toEqual(once);
     }
+    if (accepted && body.method === 'working_capital') {
+      const { limit, used } = await by.call('GET /credit-line');
+      expect(Number(used), `A draw passed the limit. ${where()}`).toBeLessThanOrEqual(Number(limit));
+    }
+    return accepted;
+  }
+
+  /** False for a refusal, which leaves the very data and time that the last check saw. */
+  async function step() {
+    if (chance.percent(PERCENT.clockJump)) await jumpClock();
+    else if (chance.percent(PERCENT.newBusiness)) {
+      story.push('A business joins');
+      await world.admitBusiness();
+    } else return send(await nextRequest(world));
+    return true;
   }
 
   while (story.length < steps) {
     const restoreProvider = upsetProvider(world);
-    if (chance.percent(PERCENT.clockJump)) await jumpClock();
-    else if (chance.percent(PERCENT.newBusiness))
-      await world.admitBusiness().then(() => story.push('A business joins'));
-    else await send(await nextRequest(world));
+    const changed = await step();
     restoreProvider();
     expect(loggedErrors.mock.calls, where()).toEqual([]);
-    expect(await findDiscrepancies(stage.db, stage.clock.now()), where()).toEqual([]);
+    if (changed) expect(await findDiscrepancies(stage.db, stage.clock.now()), where()).toEqual([]);
   }
   return tally;
 }

@@ -17,9 +17,9 @@ const offerBy = (side: string) =>
 
 const lotMoves: Move[] = [
   [
-    4,
-    (world) => ({
-      by: world.anyBusiness(),
+    2.5,
+    async (world) => ({
+      by: await world.trader('supplier'),
       call: 'POST /lots',
       body: {
         commodity_id: world.chance.oneOf(COMMODITIES),
@@ -29,22 +29,22 @@ const lotMoves: Move[] = [
       },
     }),
   ],
-  onRow(2, 'PATCH /lots/:id', ['lots'], (lot, world) => ({
+  onRow(1, 'PATCH /lots/:id', ['lots'], (lot, world) => ({
     by: world.as(lot.supplier_id),
     body: world.chance.oneOf([
       { ask_price: price(world) },
       { qty_available: quintals(world, 150), version: lot.version - world.chance.between(0, 1) },
     ]),
   })),
-  onRow(1, 'DELETE /lots/:id', liveLot, (lot, { as }) => ({ by: as(lot.supplier_id) })),
+  onRow(0.3, 'DELETE /lots/:id', liveLot, (lot, { as }) => ({ by: as(lot.supplier_id) })),
 ];
 
 const orderMoves: Move[] = [
-  onRow(10, 'POST /orders', liveLot, (lot, world) => ({
-    by: world.anyBusiness(),
+  onRow(10, 'POST /orders', liveLot, async (lot, world) => ({
+    by: await world.trader('buyer', lot.supplier_id),
     body: {
       lot_id: lot.id,
-      qty: world.chance.percent(15) ? toDecimal(lot.qty_available) : quintals(world, 50),
+      qty: world.chance.percent(15) ? toDecimal(lot.qty_available) : quintals(world, 30),
       offer_price: world.chance.percent(30) ? near(world, lot.buyer_price, 90, 99) : undefined,
     },
   })),
@@ -63,7 +63,7 @@ const orderMoves: Move[] = [
     body: { supplier_price: near(world, order.supplier_price, 100, 104) },
   })),
   onRow(12, 'POST /orders/:id/confirm', offerBy('supplier'), (order, { as }) => ({ by: as(order.buyer_id) })),
-  onRow(2, 'POST /orders/:id/cancel', ['orders', "status in ('quoted', 'confirmed')"], (order, world) => ({
+  onRow(1.5, 'POST /orders/:id/cancel', ['orders', "status in ('quoted', 'confirmed')"], (order, world) => ({
     by: world.chance.oneOf([world.as(order.buyer_id), world.as(order.supplier_id), world.stage.staff]),
     body: { reason },
   })),
@@ -84,8 +84,8 @@ const orderMoves: Move[] = [
 const requirementMoves: Move[] = [
   [
     1,
-    (world) => ({
-      by: world.anyBusiness(),
+    async (world) => ({
+      by: await world.trader('buyer'),
       call: 'POST /requirements',
       body: {
         commodity_id: 'chana',
@@ -109,7 +109,7 @@ const requirementMoves: Move[] = [
       ? await world.pick('lots', "on_market and commodity_id = 'chana'")
       : undefined;
     return {
-      by: lot ? world.as(lot.supplier_id) : world.anyBusiness(),
+      by: lot ? world.as(lot.supplier_id) : await world.trader('supplier', requirement.buyer_id),
       body: {
         requirement_id: requirement.id,
         lot_id: lot?.id,

@@ -10,6 +10,7 @@ import { chanceFrom } from './chance';
 
 const INDORE = { line: 'Shed 4, Chhawni Mandi', district: 'Indore', state: '23', pin: '452001' } as const;
 const KINDS_OF_BUSINESS = [{}, { location: INDORE }, {}, { registered: false }, { location: INDORE }];
+const TRADING = "status = 'verified' and deletion_requested_at is null";
 const OUT_OF_TURN_PERCENT = 6;
 
 /** A small market, in which odd seeds pay by bank transfer and even ones through the local provider. */
@@ -22,6 +23,17 @@ export async function openWorld(seed: number) {
     businesses.push(await openBusiness(stage, details));
   }
 
+  const as = (id: string) => businesses.find((business) => business.id === id);
+
+  /** A row that is `ready` for a move, or now and then any row, so that moves are also tried out of turn. */
+  async function pick(table: string, ready = 'true') {
+    const where = chance.percent(OUT_OF_TURN_PERCENT)
+      ? 'true'
+      : ready.replace(':today', `date '${stage.today()}'`);
+    const { rows } = await stage.db.execute(sql.raw(`select * from ${table} where ${where} order by number`));
+    return chance.oneOf(rows);
+  }
+
   for (const details of KINDS_OF_BUSINESS) await admitBusiness(details);
   for (const buyer of businesses.slice(0, 3))
     await grantCredit(stage, buyer, String(chance.between(2, 12) * 1_00_000));
@@ -32,16 +44,12 @@ export async function openWorld(seed: number) {
     chance,
     businesses,
     admitBusiness,
-    anyBusiness: () => chance.oneOf(businesses),
-    as: (id: string) => businesses.find((business) => business.id === id),
-    /** A row that is `ready` for a move, or now and then any row, so that moves are also tried out of turn. */
-    async pick(table: string, ready = 'true') {
-      const where = chance.percent(OUT_OF_TURN_PERCENT) ? 'true' : ready;
-      const { rows } = await stage.db.execute(
-        sql.raw(`select * from ${table} where ${where} order by number`),
-      );
-      return chance.oneOf(rows);
-    },
+    as,
+    pick,
+    trader: async (role: string, besides = '') =>
+      as(
+        (await pick('businesses', `${TRADING} and '${role}' = any(roles) and id::text <> '${besides}'`))?.id,
+      ) ?? businesses[0],
   };
 }
 
