@@ -7,7 +7,7 @@ import { issueForDispatch, issuePurchaseStatement } from '../features/documents/
 import { papersOf } from '../features/documents/rows';
 import type { TestStage } from './stage';
 
-/** Issues a finished order's invoice and purchase statement, unless it has its papers. */
+/** Issues a dispatched order's invoice, and a finished one's purchase statement, unless it has its papers. */
 export function ensurePapers(stage: TestStage, { id }: { id: string }): Promise<void> {
   return transact(stage.services, async (ctx) => {
     if ((await papersOf(ctx, id)).length) return;
@@ -15,7 +15,13 @@ export function ensurePapers(stage: TestStage, { id }: { id: string }): Promise<
     await issueForDispatch(
       ctx,
       order,
-      only(await ctx.db.select().from(shipments).where(eq(shipments.order_id, id))),
+      only(
+        await ctx.db
+          .select()
+          .from(shipments)
+          .where(eq(shipments.order_id, id))
+          .orderBy(shipments.dispatched_at),
+      ),
     );
     await issuePurchaseStatement(ctx, order);
   });
