@@ -33,6 +33,13 @@ export const problems = {
   far_above_booked:
     'This lorry was booked for {{booked, number}} quintals. Enter the net weight, in quintals.',
   above_unassigned: 'Only {{left, number}} quintals still need a lorry.',
+  not_latin: 'Use Latin letters (A to Z). The GST portal takes no other script.',
+  bad_irn: 'An IRN has 64 characters: digits and the letters a to f.',
+  wrong_irn: 'This IRN belongs to another paper.',
+  bad_acknowledgement: 'An acknowledgement number has 15 digits.',
+  bad_waybill_number: 'An e-way bill number has 12 digits.',
+  waybill_number_used: 'This number is recorded for another lorry.',
+  bad_signed_qr: 'Paste the whole SignedQRCode text from the portal’s answer.',
   bad_utr: 'A UTR has 12 to 22 letters and digits. It is on the bank’s receipt.',
   not_above_limit: 'Enter more than the present limit of {{limit, rupees}}.',
   unknown_file: 'Upload this file again.',

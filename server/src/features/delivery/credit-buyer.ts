@@ -5,6 +5,7 @@ import { buyerCredits } from '../../base/tables/delivery';
 import type { Order } from '../../base/tables/trade';
 import { paySurplus } from '../credit/pay-surplus';
 import { refundDraw } from '../credit/refund-draw';
+import { issueCreditNote } from '../documents/follow-order';
 import { post } from '../ledger/post';
 import { recordRefund } from '../trade/orders/record-refund';
 import { startTransfer } from '../transfers/start-transfer';
@@ -32,6 +33,7 @@ export async function creditBuyer(ctx: Context, order: Order, credits: Credit[])
   const onCredit = order.payment_method === 'working_capital';
   if (onCredit) await paySurplus(ctx, { ...parties, amount: await refundDraw(ctx, order.id, amount) });
   else await startTransfer(ctx, { ...parties, purpose: 'refund', amount });
+  await issueCreditNote(ctx, order, credits);
   await tellSide(ctx, order, 'buyer', {
     kind: onCredit ? 'draw_credited' : 'buyer_credited',
     params: { amount },

@@ -3,6 +3,7 @@ import { DAYS_TO_PAY } from '@agri/core/rules/receivables';
 import type { Actor } from '../../../base/actor';
 import type { Context } from '../../../base/context';
 import type { Order } from '../../../base/tables/trade';
+import { issuePurchaseStatement } from '../../documents/follow-order';
 import { recountSupplierRecord } from '../../lots/supplier-records';
 import { fixDueDate } from '../../receivables/follow-order';
 import { amendOrder, moveOrder } from '../../trade/orders/move-order';
@@ -12,6 +13,7 @@ export const dueDateFrom = (ctx: Context): Day => addDays(ctx.today, DAYS_TO_PAY
 async function afterClosing(ctx: Context, order: Order): Promise<void> {
   await fixDueDate(ctx, order, dueDateFrom(ctx));
   await recountSupplierRecord(ctx, order.supplier_id);
+  await issuePurchaseStatement(ctx, order);
 }
 
 /** The buyer keeps the goods, and the supplier's days run from today. */

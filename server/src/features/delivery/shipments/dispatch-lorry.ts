@@ -4,6 +4,7 @@ import { logEvent } from '../../../base/audit-log';
 import type { Context } from '../../../base/context';
 import { ensureClear, refuse } from '../../../base/refusal';
 import type { Order } from '../../../base/tables/trade';
+import { issueForDispatch } from '../../documents/follow-order';
 import { post } from '../../ledger/post';
 import { moveOrder } from '../../trade/orders/move-order';
 import { requireUploads } from '../../uploads/require-uploads';
@@ -40,6 +41,7 @@ export async function dispatchLorry(
   await logEvent(ctx, actor, { event: 'lorry_left', subject_id: order.id, details: params });
   if (order.status === 'paid')
     await bookSale(ctx, await moveOrder(ctx, actor, order, 'dispatched', { dispatched_at: ctx.now }));
+  await issueForDispatch(ctx, order, loaded);
   await tellSide(ctx, order, 'buyer', { kind: 'lorry_left', params, urgent: true });
   return presentLorry(ctx, actor.language, side, loaded);
 }

@@ -5,6 +5,7 @@ import { logEvent } from '../../../base/audit-log';
 import type { Context } from '../../../base/context';
 import { refuse } from '../../../base/refusal';
 import { weightSettlements } from '../../../base/tables/delivery';
+import { issuePurchaseStatement } from '../../documents/follow-order';
 import { recountSupplierRecord } from '../../lots/supplier-records';
 import { reweighReceivable } from '../../receivables/follow-order';
 import { lockOrder } from '../../trade/orders/find-order';
@@ -56,4 +57,5 @@ export async function fixWeights(
   await reweighReceivable(ctx, order, weights.loaded_qty);
   await creditBuyer(ctx, order, weightCredits(order, weights));
   if (order.closed_at) await recountSupplierRecord(ctx, order.supplier_id);
+  await issuePurchaseStatement(ctx, order);
 }
