@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { after, DAY } from '@agri/core/rules/dates';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, like } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { loans } from '../base/tables/credit';
+import { tradeDocuments } from '../base/tables/documents';
 import { lots } from '../base/tables/lots';
 import { auditLog } from '../base/tables/system';
 import { transfers } from '../base/tables/transfers';
 import { openBusiness } from '../demo/steps/accounts';
-import { completedOrder } from '../demo/steps/delivery';
+import { assignLorry, completedOrder, dispatchLorry } from '../demo/steps/delivery';
 import { listLot } from '../demo/steps/lots';
-import { confirmedOrder } from '../demo/steps/trade';
+import { confirmedOrder, paidOrder } from '../demo/steps/trade';
 import { grantCredit } from '../demo/steps/underwriting';
 import { postgresUrl } from '../testing/postgres';
 import { race, startTwin } from '../testing/races';
@@ -89,6 +90,24 @@ describe.runIf(postgresUrl)('two servers on one PostgreSQL', () => {
     // Six wrong tries are one too many only if both servers' are counted together.
     await atOnce(6, 'POST /auth/verify', { phone, code: code === '000000' ? '000001' : '000000' });
     expect(withStatus(await atOnce(2, 'POST /auth/verify', { phone, code }), 200)).toBe(0);
+  });
+
+  test('number invoices with no gap and no repeat, though some dispatches are refused', async () => {
+    const { stage, buyer, supplier } = await openMarket();
+    const on = await bothServers(stage);
+    const deal = { buyer, supplier, commodity_id: 'turmeric', qty: '10' };
+    const lorries = await inTurn(8, async () => assignLorry(stage, await paidOrder(stage, deal), '10'));
+    await Promise.allSettled(
+      lorries.flatMap((lorry) => [0, 1].map((turn) => dispatchLorry(on(supplier, turn), lorry))),
+    );
+
+    const { number } = tradeDocuments;
+    const invoices = await stage.db
+      .select({ number })
+      .from(tradeDocuments)
+      .where(like(number, 'INV/%'))
+      .orderBy(number);
+    expect(invoices).toEqual(lorries.map((_, index) => ({ number: `INV/26-27/00000${index + 1}` })));
   });
 
   test('carry out each deadline once', async () => {
