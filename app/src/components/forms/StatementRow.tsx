@@ -14,25 +14,29 @@ interface Props {
   title: string;
   hint: string;
   busy: boolean;
+  csvOnly?: boolean;
   onDownload: (query: { from: string; to: string; format: 'pdf' | 'csv' }) => void;
 }
 
-function PeriodSheet({ title, busy, onDownload, onClose }: Props & { onClose: () => void }) {
+function PeriodSheet({ title, busy, csvOnly, onDownload, onClose }: Props & { onClose: () => void }) {
   const { t } = useTranslation();
   const today = useToday();
   const form = useForm({
     initial: { from: `${financialYearOf(today).slice(0, 4)}-04-01`, to: today },
     rules: { from: dayRule, to: dayRule },
     check: ({ from, to }) => ({ to: to < from && { problem: 'too_early', params: { earliest: from } } }),
-    onSubmit: (period, intent) => onDownload({ ...period, format: intent === 'csv' ? 'csv' : 'pdf' }),
+    onSubmit: (period, intent) =>
+      onDownload({ ...period, format: csvOnly || intent === 'csv' ? 'csv' : 'pdf' }),
   });
   return (
     <FormSheet
       title={title}
       form={{ ...form, busy, unsaved: false }}
-      submitLabel={t('common.period.pdf')}
+      submitLabel={t(csvOnly ? 'reports.download' : 'common.period.pdf')}
       secondary={
-        <SubmitButton look="outline" label={t('common.period.csv')} onPress={() => form.submit('csv')} />
+        !csvOnly && (
+          <SubmitButton look="outline" label={t('common.period.csv')} onPress={() => form.submit('csv')} />
+        )
       }
       onClose={onClose}
     >

@@ -40,6 +40,13 @@ export default function ProfileTab() {
           </>
         )}
         <IconRow
+          icon="document-text-outline"
+          title={t('documents.title')}
+          hint={t('documents.hint')}
+          onPress={() => navigation.navigate('Documents')}
+        />
+        <Divider />
+        <IconRow
           icon="notifications-outline"
           title={t('profile.sms.title')}
           hint={t('profile.sms.hint')}

@@ -1,6 +1,7 @@
 export const documents = {
   title: 'Documents',
   hint: 'Invoices, credit notes and statements',
+  more: 'Portal papers and challans',
   papers: 'Papers',
   kinds: {
     tax_invoice: 'Tax invoice',
@@ -40,7 +41,7 @@ export const documents = {
   cancelHint: 'It stays in the list, marked as cancelled.',
   desk: {
     stage: 'Stage',
-    empty: 'Nothing here. E-invoices and e-way bills are created from an order’s documents.',
+    empty: 'E-invoices and e-way bills are created from an order’s documents.',
     how: 'Upload the JSON to the government’s portal, then record its answer here.',
     spell: '“{{text}}” in Latin letters',
     spellHint: 'The portal would refuse this text. The invoice itself stays as issued.',
