@@ -8,5 +8,9 @@ declare module '../routes' {
 }
 
 export const paperScreens = {
-  Documents: { path: 'documents', component: lazy(() => import('@/screens/orders/DocumentsScreen')) },
+  Documents: {
+    path: 'documents',
+    audience: 'both',
+    component: lazy(() => import('@/screens/orders/DocumentsScreen')),
+  },
 } satisfies Screens;

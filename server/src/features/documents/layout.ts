@@ -94,7 +94,7 @@ export function layOut(paper: TradeDocument, language: Language): Paper {
       {
         kind: 'rows',
         rows: [[t('taxable'), format.rupees(content.taxable)], ...taxes],
-        total: [t('total'), format.rupees(content.total)],
+        total: [t(kind === 'self_invoice' ? 'toSeller' : 'total'), format.rupees(content.total)],
       },
       ...notes.flatMap((text): Block[] => (text ? [{ kind: 'paragraph', text, small: true }] : [])),
       ...(paper.signed_qr

@@ -65,6 +65,7 @@ export const documents = {
     amount: 'Amount',
     taxable: 'Value before tax',
     total: 'Total',
+    toSeller: 'Payable to the seller',
     lines: {
       goods: '{{id, commodity}}, grade {{grade}}',
       freight: 'Freight',

@@ -65,6 +65,7 @@ export const documents = {
     amount: 'रकम',
     taxable: 'टैक्स से पहले मूल्य',
     total: 'कुल',
+    toSeller: 'विक्रेता को देय',
     lines: {
       goods: '{{id, commodity}}, ग्रेड {{grade}}',
       freight: 'भाड़ा',
