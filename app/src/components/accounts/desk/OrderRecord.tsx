@@ -7,6 +7,7 @@ import { Button, Card, IconRow, TotalRow } from '../../common';
 import { DeskDetail, useDesk } from '../../ops';
 import { StatusChip } from '../../orders/StatusChip';
 import { History } from './History';
+import { DocumentsLink } from '../../documents/DocumentsLink';
 
 export function OrderRecord({ order }: { order: Extract<SearchResult, { kind: 'order' }> }) {
   const { t } = useTranslation();
@@ -42,6 +43,7 @@ export function OrderRecord({ order }: { order: Extract<SearchResult, { kind: 'o
         <TotalRow label={t('common.total')} value={formats.rupees(order.total_amount)} />
       </Card>
       <History subject={order.id} />
+      <DocumentsLink orderId={order.id} />
     </DeskDetail>
   );
 }

@@ -14,6 +14,7 @@ import { CloseShortSheet, NeverArrivedSheet } from './GivingUpSheets';
 import { ListedProofs } from './ListedProofs';
 import { LorryControls } from './LorryControls';
 import { RulingSheet } from './RulingSheet';
+import { DocumentsLink } from '../../documents/DocumentsLink';
 
 const DECISIONS = [
   { action: 'dispute', label: 'delivery.neverArrived.action', look: 'danger', Sheet: NeverArrivedSheet },
@@ -87,6 +88,7 @@ function Review({ delivery }: { delivery: Delivery }) {
       />
       <SettlementSections delivery={delivery} />
       {open && <open.Sheet delivery={delivery} onClose={() => setOpen(null)} />}
+      <DocumentsLink orderId={order.id} />
     </DeskDetail>
   );
 }
