@@ -34,9 +34,9 @@ export function CoverReview({ cover }: { cover: DeskCover }) {
     <DeskDetail title={cover.business_name} subtitle={reference('order', cover.order_number)} footer={footer}>
       <CoverCard cover={cover} />
       <Link
-        label={t('insurance.desk.openOrder')}
+        label={t('documents.title')}
         icon="chevron-forward"
-        onPress={() => navigation.navigate('Order', { id: cover.order_id })}
+        onPress={() => navigation.navigate('Documents', { orderId: cover.order_id })}
       />
       {waiting && (
         <>

@@ -88,7 +88,7 @@ function Review({ delivery }: { delivery: Delivery }) {
       />
       <SettlementSections delivery={delivery} />
       {open && <open.Sheet delivery={delivery} onClose={() => setOpen(null)} />}
-      <DocumentsLink orderId={order.id} />
+      <DocumentsLink orderId={delivery.id} />
     </DeskDetail>
   );
 }

@@ -12,5 +12,5 @@ export const insurance = {
   request: 'Request cover',
   requestHint:
     'We will ask an insurer to cover {{amount, rupees}}, for about {{premium, rupees}}. You are not covered until it agrees.',
-  desk: { stage: 'Stage', record: 'Record the policy', openOrder: 'Open the order' },
+  desk: { stage: 'Stage', record: 'Record the policy' },
 };

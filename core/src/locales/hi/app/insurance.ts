@@ -11,5 +11,5 @@ export const insurance = {
   request: 'बीमा माँगें',
   requestHint:
     'हम बीमा कंपनी से लगभग {{premium, rupees}} में {{amount, rupees}} का बीमा माँगेंगे। उसकी मंज़ूरी तक बीमा नहीं है।',
-  desk: { stage: 'स्थिति', record: 'पॉलिसी दर्ज करें', openOrder: 'ऑर्डर खोलें' },
+  desk: { stage: 'स्थिति', record: 'पॉलिसी दर्ज करें' },
 };
