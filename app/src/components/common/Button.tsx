@@ -1,5 +1,4 @@
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { colors, type Ink, inks, radius, sizes, space } from '@/constants/theme';
 import { useOnline } from '@/hooks/useOnline';
 import { Icon, type IconName } from './Icon';

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { checkConnection } from '@/api/offline';
 import type { Refusal } from '@/api/refusal';
-import { space, type Tone } from '@/constants/theme';
+import { colors, space, type Tone } from '@/constants/theme';
 import { useOnline } from '@/hooks/useOnline';
 import { Button } from './Button';
 import { IconDisc, type IconName } from './Icon';
@@ -40,7 +39,7 @@ export function Spinner() {
   const { t } = useTranslation();
   return (
     <Stack style={styles.state}>
-      <ActivityIndicator aria-label={t('common.loading')} />
+      <ActivityIndicator color={colors.action} aria-label={t('common.loading')} />
     </Stack>
   );
 }
