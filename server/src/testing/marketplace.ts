@@ -12,7 +12,6 @@ import { confirmTransfer } from '../demo/steps/payouts';
 import { confirmedOrder, paidOrder } from '../demo/steps/trade';
 import { applyForCredit, grantCredit } from '../demo/steps/underwriting';
 import { lendALakh } from './borrowers';
-import { ensurePapers } from './invoice-sent';
 import { openStage, type TestStage } from './stage';
 
 /** Figures that appear nowhere by chance, so that a search for one finds a leak. */
@@ -63,14 +62,12 @@ export async function openMarketplace() {
   const lorry = await assignLorry(stage, onCredit, '20');
   const lorryOnRoad = await assignLorry(stage, onCredit, '20');
   await dispatchLorry(supplier, lorryOnRoad);
-  await ensurePapers(stage, onCredit);
   const paid = await paidOrder(stage, deal);
   const cover = await buyer.call('POST /orders/:id/insurance', {
     params: { id: paid.id },
     body: { kind: 'goods' },
   });
   const completed = await completedOrder(stage, deal);
-  await ensurePapers(stage, completed);
   const delivered = await deliveredOrder(stage, deal);
   const disputed = await deliveredOrder(stage, deal);
   await buyer.call('POST /orders/:id/dispute', {

@@ -11,7 +11,6 @@ import { listLot, proveLot } from '../../demo/steps/lots';
 import { confirmedOrder } from '../../demo/steps/trade';
 import { grantCredit } from '../../demo/steps/underwriting';
 import { buyerWithLine, lendALakh, skipTo } from '../../testing/borrowers';
-import { ensurePapers } from '../../testing/invoice-sent';
 import { openStage } from '../../testing/stage';
 import { placesHolding } from '../../testing/stored';
 
@@ -59,7 +58,6 @@ async function leaverWithAPast(stage) {
   await stage.staff.call('POST /ops/loans/:id/notes', { params: { id: draw.id }, body: { text: words } });
   await repay(leaver, draw);
 
-  for (const finished of [sale, purchase]) await ensurePapers(stage, finished);
   const dropped = await confirmedOrder(stage, { buyer: leaver, supplier: other });
   await leaver.call('POST /orders/:id/cancel', { params: { id: dropped.id }, body: { reason: words } });
   await skipTo(stage, '2027-03-01');
