@@ -1,4 +1,4 @@
-import { attach, expect, expectAccessible, photo, test } from './harness';
+import { attach, downloaded, expect, expectAccessible, photo, test } from './harness';
 import { button, confirm, fill, pick } from './steps/controls';
 
 test('check 1: a new number and the right code open Business Setup', async ({ visit, demo }) => {
@@ -86,7 +86,7 @@ test('a farmer with no GSTIN is rejected, reads why, resubmits and is verified',
   await expect(farmer.getByText('Unread', { exact: true })).toHaveCount(0);
 });
 
-test('an overseas buyer gives a country and a tax ID in place of the Indian fields', async ({
+test('an overseas buyer registers with a tax ID, orders and gets an export invoice', async ({
   signIn,
   api,
 }) => {
@@ -106,10 +106,32 @@ test('an overseas buyer gives a country and a tax ID in place of the Indian fiel
   await confirm(page, 'Done');
   await button(page, 'Submit for verification').click();
   await expect(page.getByText('Verification is pending. You can browse until then.')).toBeVisible();
-  expect(await (await api('+447700900123')).get('/business')).toMatchObject({
-    country: 'GB',
-    tax_id: 'GB000000000',
+  const [importer, supplier, staff] = [await api('+447700900123'), await api('supplier'), await api('staff')];
+  const business = await importer.get('/business');
+  expect(business).toMatchObject({ country: 'GB', tax_id: 'GB000000000' });
+
+  await staff.post(`/ops/businesses/${business.id}/verify`, {});
+  const lot = await supplier.post('/lots', {
+    commodity_id: 'turmeric',
+    grade: 'A',
+    qty_available: '20',
+    ask_price: '13000',
   });
+  const { id, created_at } = await importer.post('/orders', { lot_id: lot.id, qty: '20' });
+  await importer.post(`/orders/${id}/confirm`, {});
+  await importer.post(`/orders/${id}/payments`, { method: 'gateway' });
+  const lorry = await staff.post(`/orders/${id}/shipments`, {
+    vehicle_no: 'MH24AU1001',
+    transporter: 'Satpura Carriers',
+    driver_phone: '9000014410',
+    qty: '20',
+    eta: new Date(Date.parse(created_at) + 86_400_000).toISOString(),
+  });
+  await supplier.post(`/shipments/${lorry.id}/dispatch`, { loaded_qty: '20' });
+
+  await page.goto(`/app/documents?orderId=${id}`);
+  const invoice = page.getByRole('group', { name: /^Export invoice/ });
+  expect(await downloaded(button(invoice, 'PDF'))).toMatch(/^%PDF/);
 });
 
 test('Profile: details, SMS choices, a change of bank account and signing out', async ({

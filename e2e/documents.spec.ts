@@ -1,16 +1,10 @@
 import { createHash } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { financialYearOf } from '@agri/core/rules/dates';
-import { expect, expectAccessible, test } from './harness';
+import { downloaded, expect, expectAccessible, test } from './harness';
 import { button, confirm, fill } from './steps/controls';
 import { openAtDesk } from './steps/delivery';
 
 const card = (page, name) => page.getByRole('group', { name });
-
-async function downloaded(page, control) {
-  const [download] = await Promise.all([page.waitForEvent('download'), control.click()]);
-  return readFile(await download.path(), 'utf8');
-}
 
 test('a buyer’s papers, the portal’s answer, insurance, the reports and the flags', async ({
   signIn,
@@ -43,7 +37,7 @@ test('a buyer’s papers, the portal’s answer, insurance, the reports and the 
   await selling.post(`/shipments/${first.id}/dispatch`, { loaded_qty: '10' });
 
   const buyer = await signIn('buyer', { path: `documents?orderId=${id}` });
-  expect(await downloaded(buyer, button(card(buyer, /^Tax invoice/), 'PDF'))).toMatch(/^%PDF/);
+  expect(await downloaded(button(card(buyer, /^Tax invoice/), 'PDF'))).toMatch(/^%PDF/);
   await button(card(buyer, 'Delivery challan · MH24AU1002'), 'Create').click();
   await button(buyer, 'Cancel paper').click();
   await fill(buyer, { Reason: 'The lorry has changed.' });
@@ -63,7 +57,7 @@ test('a buyer’s papers, the portal’s answer, insurance, the reports and the 
   await confirm(staff, 'Create');
   await staff.goto('/app/ops');
   await openAtDesk(staff, 'Tax papers', /E-invoice/);
-  const { SellerDtls, DocDtls } = JSON.parse(await downloaded(staff, button(staff, 'Portal JSON')));
+  const { SellerDtls, DocDtls } = JSON.parse(await downloaded(button(staff, 'Portal JSON')));
   const year = financialYearOf(DocDtls.Dt.split('/').reverse().join('-'));
   const irn = createHash('sha256').update(`${SellerDtls.Gstin}${year}INV${DocDtls.No}`).digest('hex');
   await fill(staff, { IRN: irn, 'Acknowledgement number': '122710000000001', 'Signed QR code': 'a.b.c' });
@@ -82,7 +76,7 @@ test('a buyer’s papers, the portal’s answer, insurance, the reports and the 
   await expect(buyer.getByText('MC/27/0042')).toBeVisible();
 
   await openAtDesk(staff, 'Reports', /Sales register/);
-  expect(await downloaded(staff, button(staff, 'Download CSV'))).toContain(DocDtls.No);
+  expect(await downloaded(button(staff, 'Download CSV'))).toContain(DocDtls.No);
 
   await ops.patch('/ops/settings/features', { flags: { e_waybill: false, insurance: false } });
   await buyer.reload();
